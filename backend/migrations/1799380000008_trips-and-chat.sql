@@ -1,0 +1,39 @@
+CREATE TABLE partner_locations (
+  order_id uuid PRIMARY KEY REFERENCES orders,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  heading double precision NOT NULL,
+  eta_seconds integer,
+  at timestamptz NOT NULL
+);
+
+CREATE TABLE proof_photos (
+  order_id uuid PRIMARY KEY REFERENCES orders,
+  jpeg bytea NOT NULL
+);
+
+-- A thread is either with the partner of an order or with a school about a child.
+CREATE TABLE threads (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users,
+  order_id uuid UNIQUE REFERENCES orders,
+  child_id uuid REFERENCES children ON DELETE CASCADE,
+  school_id uuid REFERENCES schools,
+  customer_unread_count integer NOT NULL DEFAULT 0,
+  UNIQUE (child_id, school_id),
+  CHECK ((order_id IS NULL) = (child_id IS NOT NULL)),
+  CHECK ((child_id IS NULL) = (school_id IS NULL))
+);
+CREATE INDEX ON threads (user_id);
+CREATE INDEX ON threads (school_id) WHERE school_id IS NOT NULL;
+
+CREATE TABLE messages (
+  thread_id uuid NOT NULL REFERENCES threads ON DELETE CASCADE,
+  id uuid NOT NULL,
+  sequence_number bigint GENERATED ALWAYS AS IDENTITY,
+  sender_role text NOT NULL CHECK (sender_role IN ('customer', 'partner', 'school')),
+  text text NOT NULL,
+  at timestamptz NOT NULL,
+  PRIMARY KEY (thread_id, id)
+);
+CREATE INDEX ON messages (thread_id, sequence_number);

@@ -1,0 +1,3 @@
+import type { Job } from './job';
+
+export const ORDER_JOBS: Job[] = [];

@@ -1,0 +1,8 @@
+import { Router } from 'express';
+
+import type { Dependencies } from '../dependencies';
+
+export function createChildRouter(dependencies: Dependencies): Router {
+  const router = Router();
+  return router;
+}

@@ -1,0 +1,28 @@
+import { addMilliseconds } from 'date-fns';
+import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+
+import type { Clock } from '../adapters/clock';
+import { ApiError } from '../utils/apiError';
+
+/** Counts in this process only, so each server instance has its own allowance. */
+export function createInstanceRateLimiter(maxPerMinute: number): RateLimiterAbstract {
+  return new RateLimiterMemory({ points: maxPerMinute, duration: 60 });
+}
+
+/** @throws ApiError with code `rate_limited` once `key` has used its allowance. */
+export async function consumeRateLimit(
+  rateLimiter: RateLimiterAbstract,
+  key: string,
+  clock: Clock,
+): Promise<void> {
+  try {
+    await rateLimiter.consume(key);
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    const { points, duration } = rateLimiter;
+    const retryAt = addMilliseconds(clock.getNow(), rejection.msBeforeNext).toISOString();
+    throw new ApiError(429, 'rate_limited', `Request count exceeds ${points} per ${duration} s`, {
+      retryAt,
+    });
+  }
+}

@@ -1,0 +1,59 @@
+import { createServer } from 'node:http';
+
+import { pino } from 'pino';
+
+import { createApp } from '../../backend/src/app';
+import { createPool } from '../../backend/src/config/database';
+import type { Dependencies } from '../../backend/src/dependencies';
+import { JOBS } from '../../backend/src/jobs/scheduler';
+import { startServices } from '../../backend/src/lifecycle';
+import { createFixedRoutingEngine, type FixedRoutingEngine } from '../stand-ins/fixedRoutingEngine';
+import { createManualClock, type ManualClock } from '../stand-ins/manualClock';
+import {
+  createRecordingOperatorWebhook,
+  type RecordingOperatorWebhook,
+} from '../stand-ins/recordingOperatorWebhook';
+import { createRecordingSmsSender, type RecordingSmsSender } from '../stand-ins/recordingSmsSender';
+import { listenOnLoopback } from './loopback';
+
+export interface TestServer extends Dependencies {
+  url: string;
+  clock: ManualClock;
+  routingEngine: FixedRoutingEngine;
+  smsSender: RecordingSmsSender;
+  operatorWebhook: RecordingOperatorWebhook;
+  /** Runs every job once. No job runs on a schedule in a test server. */
+  runJobs(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Starts one server instance. Several instances can share `databaseUrl`. */
+export async function startTestServer(databaseUrl: string): Promise<TestServer> {
+  const server = createServer();
+  const url = await listenOnLoopback(server);
+  const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent' });
+  const dependencies = {
+    settings: { databaseUrl, publicUrl: url, trustedProxyCount: 1, signInSecret: 'test-secret' },
+    database: createPool(databaseUrl, logger),
+    clock: createManualClock(),
+    logger,
+    routingEngine: createFixedRoutingEngine(),
+    smsSender: createRecordingSmsSender(),
+    operatorWebhook: createRecordingOperatorWebhook(),
+  } satisfies Dependencies;
+
+  server.on('request', createApp(dependencies));
+  const stopServices = await startServices(dependencies, server, []);
+
+  return {
+    ...dependencies,
+    url,
+    async runJobs() {
+      for (const job of JOBS) await job.run(dependencies);
+    },
+    async stop() {
+      await stopServices();
+      await dependencies.database.end();
+    },
+  };
+}
