@@ -5,3 +5,5 @@ CREATE TABLE quotes (
   -- The Quote exactly as the customer received it, tariff included.
   content json NOT NULL
 );
+CREATE INDEX ON quotes (user_id);
+CREATE INDEX ON quotes (expires_at);
