@@ -38,3 +38,21 @@ CREATE TABLE emergency_contacts (
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   UNIQUE (user_id, phone)
 );
+
+-- One row for each number that is signing in. Both hashes are HMACs keyed with SIGN_IN_SECRET.
+CREATE TABLE sign_in_challenges (
+  phone_hash text PRIMARY KEY,
+  code_hash text,
+  expires_at timestamptz,
+  resend_at timestamptz,
+  wrong_code_count integer NOT NULL DEFAULT 0,
+  locked_until timestamptz,
+  requested_at timestamptz NOT NULL
+);
+
+-- rate-limiter-flexible defines these columns and their order.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

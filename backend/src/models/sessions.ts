@@ -26,3 +26,7 @@ export async function findSessionUserId(
   });
   return rows[0]?.userId;
 }
+
+export async function deleteSession(database: Queryable, token: string): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);
+}

@@ -1,12 +1,35 @@
 import { addMilliseconds } from 'date-fns';
-import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+import { secondsInHour, secondsInMinute } from 'date-fns/constants';
+import type { Pool } from 'pg';
+import {
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from 'rate-limiter-flexible';
 
 import type { Clock } from '../adapters/clock';
 import { ApiError } from '../utils/apiError';
 
 /** Counts in this process only, so each server instance has its own allowance. */
 export function createInstanceRateLimiter(maxPerMinute: number): RateLimiterAbstract {
-  return new RateLimiterMemory({ points: maxPerMinute, duration: 60 });
+  return new RateLimiterMemory({ points: maxPerMinute, duration: secondsInMinute });
+}
+
+/** Counts in PostgreSQL, so all server instances share the allowance of each key. */
+export function createSharedRateLimiter(
+  database: Pool,
+  keyPrefix: string,
+  maxPerHour: number,
+): RateLimiterAbstract {
+  return new RateLimiterPostgres({
+    storeClient: database,
+    tableName: 'rate_limits',
+    tableCreated: true,
+    keyPrefix,
+    points: maxPerHour,
+    duration: secondsInHour,
+  });
 }
 
 /** @throws ApiError with code `rate_limited` once `key` has used its allowance. */
