@@ -1,6 +1,8 @@
 import type { Coordinates, ServiceArea } from '@jekpas/contracts';
 
-import type { Queryable } from './transaction';
+import type { Queryable, Transaction } from './transaction';
+
+export type ServiceAreaInput = Omit<ServiceArea, 'id' | 'center'>;
 
 export interface TripCoverage extends Pick<ServiceArea, 'cashAllowed' | 'maxKm'> {
   isDropoffCovered: boolean;
@@ -36,4 +38,19 @@ export async function findTripCoverage(
     values: [pickup.lng, pickup.lat, dropoff.lng, dropoff.lat],
   });
   return rows[0];
+}
+
+export async function replaceServiceAreas(
+  transaction: Transaction,
+  areas: ServiceAreaInput[],
+): Promise<void> {
+  await transaction.query('DELETE FROM service_areas');
+  for (const { name, polygon, cashAllowed, maxKm } of areas) {
+    // A hand-drawn outline often crosses itself, which the spatial predicates do not support.
+    await transaction.query(
+      `INSERT INTO service_areas (name, polygon, cash_allowed, max_km)
+       VALUES ($1, ST_Multi(ST_CollectionExtract(ST_MakeValid(ST_GeomFromGeoJSON($2::json)), 3)), $3, $4)`,
+      [name, polygon, cashAllowed, maxKm],
+    );
+  }
 }
