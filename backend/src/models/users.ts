@@ -16,11 +16,32 @@ export async function upsertUser(database: Queryable, phone: string, now: Date):
   return getOnlyRow(result);
 }
 
-/** Serializes one customer's writes, so that per-customer limits hold under concurrent requests. */
+/**
+ * Serializes one customer's writes, so that per-customer limits hold under concurrent requests
+ * and nothing is written after the account's deletion.
+ */
 export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
   const { rowCount } = await transaction.query(
     'SELECT FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
     [userId],
   );
   if (rowCount === 0) throw new ApiError(401, 'unauthorized', `userId ${userId} is deleted`);
+}
+
+export async function getUser(database: Queryable, userId: string): Promise<User> {
+  return getOnlyRow(
+    await database.query<User>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]),
+  );
+}
+
+export async function updateUserName(
+  database: Queryable,
+  userId: string,
+  name: string,
+): Promise<User> {
+  const result = await database.query<User>(
+    `UPDATE users SET name = $2 WHERE id = $1 RETURNING ${USER_COLUMNS}`,
+    [userId, name],
+  );
+  return getOnlyRow(result);
 }

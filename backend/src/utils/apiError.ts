@@ -28,3 +28,8 @@ export function createValidationError(error: ZodError): ApiError {
   const message = fields.map((field) => `${field.path}: ${field.message}`).join('; ');
   return new ApiError(400, 'invalid_request', message, { fields });
 }
+
+/** For a customer who already has `limit` resources of a kind. */
+export function createLimitError(code: ErrorCode, resourceName: string, limit: number): ApiError {
+  return new ApiError(409, code, `${resourceName} count has reached limit ${limit}`, { limit });
+}
