@@ -1,4 +1,6 @@
 import { deleteStaleChallenges } from '../services/signIn';
 import type { Job } from './job';
 
-export const SIGN_IN_JOBS: Job[] = [{ schedule: '0 0 * * * *', run: deleteStaleChallenges }];
+const EVERY_HOUR = '0 0 * * * *';
+
+export const SIGN_IN_JOBS: Job[] = [{ schedule: EVERY_HOUR, run: deleteStaleChallenges }];

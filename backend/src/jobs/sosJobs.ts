@@ -1,3 +1,6 @@
+import { deliverSosAlerts } from '../services/sos';
 import type { Job } from './job';
 
-export const SOS_JOBS: Job[] = [];
+const EVERY_SECOND = '* * * * * *';
+
+export const SOS_JOBS: Job[] = [{ schedule: EVERY_SECOND, run: deliverSosAlerts }];
