@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+import baseConfig from '../../vitest.config';
+
+export default defineConfig({
+  test: {
+    ...baseConfig.test,
+    include: ['test/map/*.test.ts'],
+    exclude: [],
+    globalSetup: 'test/map/globalSetup.ts',
+  },
+});
