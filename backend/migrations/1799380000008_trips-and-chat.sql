@@ -1,9 +1,13 @@
+-- Up Migration
+
 CREATE TABLE partner_locations (
   order_id uuid PRIMARY KEY REFERENCES orders,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
   heading double precision NOT NULL,
   eta_seconds integer,
+  -- The last route requested from the partner's position, along which eta_seconds is measured.
+  eta_route json,
   at timestamptz NOT NULL
 );
 
@@ -37,3 +41,19 @@ CREATE TABLE messages (
   PRIMARY KEY (thread_id, id)
 );
 CREATE INDEX ON messages (thread_id, sequence_number);
+
+-- Tells every server instance to close the sockets of a signed-out or revoked token.
+CREATE FUNCTION notify_token_revocation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('token_revocations', to_json(encode(OLD.token_hash, 'hex'))::text);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER notify_token_revocation AFTER DELETE ON sessions
+  FOR EACH ROW EXECUTE FUNCTION notify_token_revocation();
+CREATE TRIGGER notify_token_revocation AFTER DELETE ON api_tokens
+  FOR EACH ROW EXECUTE FUNCTION notify_token_revocation();
+
+-- Down Migration
+
+DROP FUNCTION notify_token_revocation CASCADE;
+DROP TABLE messages, threads, proof_photos, partner_locations;

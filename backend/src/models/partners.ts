@@ -1,5 +1,5 @@
 import { getOnlyRow } from './rows';
-import type { Queryable } from './transaction';
+import type { Queryable, Transaction } from './transaction';
 
 export async function insertPartner(
   database: Queryable,
@@ -11,4 +11,9 @@ export async function insertPartner(
     [name, plate],
   );
   return getOnlyRow(result).id;
+}
+
+/** Serializes one partner's accept requests, so that a partner has at most one active order. */
+export async function lockPartner(transaction: Transaction, partnerId: string): Promise<void> {
+  await transaction.query('SELECT FROM partners WHERE id = $1 FOR NO KEY UPDATE', [partnerId]);
 }
