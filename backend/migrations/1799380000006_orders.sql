@@ -1,3 +1,5 @@
+-- Up Migration
+
 -- Account deletion nulls user_id, quote_id, pickup, dropoff, route_polyline and via_roads.
 CREATE TABLE orders (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -37,6 +39,9 @@ CREATE TABLE orders (
   CHECK (trip_fare + app_fee + rounding = total)
 );
 CREATE INDEX ON orders (user_id, sequence_number);
+CREATE INDEX ON orders (user_id)
+  WHERE status IN ('awaiting_payment', 'searching', 'accepted', 'picked_up');
+CREATE INDEX ON orders (user_id, completed_at) WHERE completed_at IS NOT NULL;
 CREATE INDEX ON orders (deadline_at) WHERE deadline_at IS NOT NULL;
 CREATE INDEX ON orders (child_id) WHERE child_id IS NOT NULL;
 CREATE INDEX ON orders (partner_id) WHERE status IN ('accepted', 'picked_up');
@@ -56,3 +61,7 @@ CREATE TABLE ratings (
   stars integer NOT NULL CHECK (stars BETWEEN 1 AND 5),
   comment text NOT NULL
 );
+
+-- Down Migration
+
+DROP TABLE ratings, status_events, orders;

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { Clock } from './adapters/clock';
 import type { OperatorWebhook } from './adapters/operatorWebhook';
+import type { PaymentGateway } from './adapters/paymentGateway';
 import type { RoutingEngine } from './adapters/routingEngine';
 import type { SmsSender } from './adapters/smsSender';
 
@@ -23,6 +24,7 @@ export interface Dependencies {
   clock: Clock;
   logger: Logger;
   routingEngine: RoutingEngine;
+  paymentGateway: PaymentGateway;
   smsSender: SmsSender;
   operatorWebhook: OperatorWebhook;
 }

@@ -11,7 +11,10 @@ export async function setUpServer(): Promise<TestServer> {
   const server = await startTestServer(database.url);
   await insertServiceAreas(server.database);
 
-  beforeEach(() => server.routingEngine.setResult(DEFAULT_ROUTE_METERS));
+  beforeEach(() => {
+    server.routingEngine.setResult(DEFAULT_ROUTE_METERS);
+    server.acquirer.reset();
+  });
   afterAll(async () => {
     await server.stop();
     await database.drop();

@@ -2,11 +2,13 @@ import { createServer } from 'node:http';
 
 import { pino } from 'pino';
 
+import { createSnapGateway, NOTIFICATION_PATH } from '../../backend/src/adapters/snap/snapGateway';
 import { createApp } from '../../backend/src/app';
 import { createPool } from '../../backend/src/config/database';
 import type { Dependencies } from '../../backend/src/dependencies';
 import { JOBS } from '../../backend/src/jobs/scheduler';
 import { startServices } from '../../backend/src/lifecycle';
+import { startFakeAcquirer, type FakeAcquirer } from '../stand-ins/acquirer/fakeAcquirer';
 import { createFixedRoutingEngine, type FixedRoutingEngine } from '../stand-ins/fixedRoutingEngine';
 import { createManualClock, type ManualClock } from '../stand-ins/manualClock';
 import {
@@ -22,6 +24,7 @@ export interface TestServer extends Dependencies {
   routingEngine: FixedRoutingEngine;
   smsSender: RecordingSmsSender;
   operatorWebhook: RecordingOperatorWebhook;
+  acquirer: FakeAcquirer;
   /** Runs every job once. No job runs on a schedule in a test server. */
   runJobs(): Promise<void>;
   stop(): Promise<void>;
@@ -32,12 +35,15 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
   const server = createServer();
   const url = await listenOnLoopback(server);
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent' });
+  const clock = createManualClock();
+  const acquirer = await startFakeAcquirer({ clock, notificationUrl: url + NOTIFICATION_PATH });
   const dependencies = {
     settings: { databaseUrl, publicUrl: url, trustedProxyCount: 1, signInSecret: 'test-secret' },
     database: createPool(databaseUrl, logger),
-    clock: createManualClock(),
+    clock,
     logger,
     routingEngine: createFixedRoutingEngine(),
+    paymentGateway: createSnapGateway(acquirer.config, clock),
     smsSender: createRecordingSmsSender(),
     operatorWebhook: createRecordingOperatorWebhook(),
   } satisfies Dependencies;
@@ -48,11 +54,13 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
   return {
     ...dependencies,
     url,
+    acquirer,
     async runJobs() {
       for (const job of JOBS) await job.run(dependencies);
     },
     async stop() {
       await stopServices();
+      await acquirer.stop();
       await dependencies.database.end();
     },
   };
