@@ -1,4 +1,12 @@
-import type { DeliveryItem, Order, OrderInput, QrisPayment, QuoteInput } from '@jekpas/contracts';
+import type {
+  DeliveryItem,
+  Order,
+  OrderInput,
+  OrderStatus,
+  PayStatus,
+  QrisPayment,
+  QuoteInput,
+} from '@jekpas/contracts';
 
 import type { FakeAcquirer } from '../stand-ins/acquirer/fakeAcquirer';
 import type { Customer } from './callers';
@@ -29,6 +37,26 @@ export async function createOrder(
 export async function getOrder(customer: Customer, orderId: string): Promise<Order> {
   const response = await customer.get(`/orders/${orderId}`).expect(200);
   return response.body;
+}
+
+export async function getOrderStatuses(
+  customer: Customer,
+  orderId: string,
+): Promise<[OrderStatus, PayStatus]> {
+  const { status, payStatus } = await getOrder(customer, orderId);
+  return [status, payStatus];
+}
+
+export async function getStatusHistory(
+  customer: Customer,
+  orderId: string,
+): Promise<OrderStatus[]> {
+  const { statusEvents } = await getOrder(customer, orderId);
+  return statusEvents.map(({ status }) => status);
+}
+
+export async function cancelOrder(customer: Customer, orderId: string): Promise<void> {
+  await customer.post(`/orders/${orderId}/cancel`).expect(200);
 }
 
 export type QrisOrder = Order & Pick<QrisPayment, 'qrContent'>;

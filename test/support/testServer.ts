@@ -27,6 +27,8 @@ export interface TestServer extends Dependencies {
   acquirer: FakeAcquirer;
   /** Runs every job once. No job runs on a schedule in a test server. */
   runJobs(): Promise<void>;
+  /** Advances the clock, then runs every job once. */
+  runJobsAfter(durationMs: number): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -51,12 +53,18 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
   server.on('request', createApp(dependencies));
   const stopServices = await startServices(dependencies, server, []);
 
+  async function runJobs(): Promise<void> {
+    for (const job of JOBS) await job.run(dependencies);
+  }
+
   return {
     ...dependencies,
     url,
     acquirer,
-    async runJobs() {
-      for (const job of JOBS) await job.run(dependencies);
+    runJobs,
+    runJobsAfter(durationMs) {
+      clock.advanceBy(durationMs);
+      return runJobs();
     },
     async stop() {
       await stopServices();

@@ -13,6 +13,7 @@ import { OPERATIONS, REPLIES, type Operation, type Reply } from './protocol';
 /** `lostResponse` executes the request and drops the connection. The others only reply. */
 export type Fault = 'lostResponse' | keyof typeof REPLIES;
 
+type RequestBody = Record<string, unknown>;
 type SendResponse = () => void;
 
 interface FakeAcquirerOptions {
@@ -27,8 +28,8 @@ interface FakeAcquirerOptions {
 export interface FakeAcquirer extends Pick<Authenticator, 'revokeTokens' | 'signNotification'> {
   /** The argument for `createSnapGateway`. */
   config: SnapConfig;
-  /** The requests since the last `reset`, oldest first. */
-  requests: { operation: Operation; body: Record<string, unknown> }[];
+  /** Returns the request bodies since the last `reset`, optionally for one payment only. */
+  listRequests(operation: Operation, qrContent?: string): RequestBody[];
   getTransaction(qrContent: string): QrTransaction;
   /** Pays the QR without a notification. As in a race, it also pays an expired or cancelled one. */
   recordPayment(qrContent: string): void;
@@ -41,7 +42,7 @@ export interface FakeAcquirer extends Pick<Authenticator, 'revokeTokens' | 'sign
   setFault(operation: Operation, fault: Fault): void;
   /** Resolves once the next request is executed, with a function that sends its response. */
   holdNextResponse(operation: Operation): Promise<SendResponse>;
-  /** Clears the faults, holds and `requests`, and keeps the transactions. */
+  /** Clears the faults, holds and requests, and keeps the transactions. */
   reset(): void;
   stop(): Promise<void>;
 }
@@ -54,7 +55,7 @@ export async function startFakeAcquirer({
 }: FakeAcquirerOptions): Promise<FakeAcquirer> {
   const authenticator = createAuthenticator();
   const ledger = createLedger(scheduleConfirmation);
-  const requests: FakeAcquirer['requests'] = [];
+  const requests: { operation: Operation; body: RequestBody }[] = [];
   const faults = new Map<Operation, Fault>();
   const holds = new Map<Operation, (sendResponse: SendResponse) => void>();
   const app = express().use(express.json());
@@ -136,13 +137,19 @@ export async function startFakeAcquirer({
 
   return {
     config: { ...authenticator.credentials, baseUrl, merchantId: MERCHANT_ID },
-    requests,
     getTransaction,
     recordPayment,
     confirmPayment,
     sendNotification,
     revokeTokens: authenticator.revokeTokens,
     signNotification: authenticator.signNotification,
+    listRequests(operation, qrContent) {
+      const referenceNo = qrContent && getTransaction(qrContent).referenceNo;
+      return requests
+        .filter((request) => request.operation === operation)
+        .map((request) => request.body)
+        .filter((body) => !referenceNo || body.originalReferenceNo === referenceNo);
+    },
     failPayment(qrContent) {
       getTransaction(qrContent).status = 'failed';
       return sendNotification(qrContent);
