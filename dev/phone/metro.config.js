@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@jekpas/client/metro.base.config');
+
+module.exports = createMetroConfig(__dirname);

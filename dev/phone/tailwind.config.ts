@@ -1,0 +1,1 @@
+export { default } from '@jekpas/client/tailwind.config';
