@@ -1,6 +1,7 @@
+import { MAX_ROAD_SNAP_METERS } from '@jekpas/contracts';
 import type { ValhallaConfig } from '@valhallajs/valhallajs';
 
-/** Valhalla refuses to start without these keys, although only its route action is used. */
+/** Valhalla refuses to start without these keys, although they limit actions that are not used. */
 const UNUSED_ACTION_LIMITS = {
   skadi: { max_shape: 0, min_resample: 10 },
   isochrone: {
@@ -20,6 +21,7 @@ const UNUSED_ACTION_LIMITS = {
   },
   max_alternates: 0,
   max_exclude_locations: 0,
+  max_radius: 0,
   max_exclude_polygons_length: 0,
 };
 
@@ -30,11 +32,11 @@ export function createValhallaConfig(graphDirectory: string): ValhallaConfig {
     // The hierarchy prunes minor roads from long searches, which would miss the shortest route.
     mjolnir: { tile_dir: graphDirectory, hierarchy: false, shortcuts: false },
     loki: {
-      actions: ['route'],
+      actions: ['route', 'locate'],
       service_defaults: {
         radius: 0,
-        minimum_reachability: 50,
-        search_cutoff: 300,
+        minimum_reachability: 0,
+        search_cutoff: MAX_ROAD_SNAP_METERS,
         node_snap_tolerance: 5,
         street_side_tolerance: 5,
         street_side_max_distance: 1000,
@@ -53,7 +55,7 @@ export function createValhallaConfig(graphDirectory: string): ValhallaConfig {
         max_matrix_location_pairs: 0,
       },
       max_reachability: 5000,
-      max_radius: 300,
+      allow_hard_exclusions: true,
       ...UNUSED_ACTION_LIMITS,
     },
   };

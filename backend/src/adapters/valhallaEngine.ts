@@ -1,34 +1,98 @@
-import type { Coordinates, Route } from '@jekpas/contracts';
-import { Actor } from '@valhallajs/valhallajs';
+import {
+  decodePolyline,
+  encodePolyline,
+  MAX_ROAD_SNAP_METERS,
+  type Route,
+} from '@jekpas/contracts';
 
+import { METERS_PER_KM } from '../services/fares';
+import { ApiError } from '../utils/apiError';
 import type { RoutingEngine } from './routingEngine';
-import { createValhallaConfig } from './valhallaConfig';
+import { addRoutingQueue } from './routingQueue';
+import {
+  createValhallaClient,
+  hasErrorCode,
+  NO_PATH_ERROR_CODE,
+  NO_ROAD_ERROR_CODE,
+  type TripQuery,
+  type ValhallaClient,
+  type ValhallaTrip,
+} from './valhallaClient';
 
+/** About 22 km/h: a motorcycle in city traffic, stops included. */
 const AVERAGE_METERS_PER_SECOND = 6;
+const MAX_VIA_ROAD_COUNT = 3;
+const RETRY_MIN_REACHABILITY = 500;
+/** Valhalla's shape has six decimals, and `decodePolyline` assumes five. */
+const SHAPE_SCALE = 10;
 
-/** Once any Actor is garbage-collected, calls on later ones fail. */
-const retainedActors: Actor[] = [];
-
+/** @param graphDirectory The result of `importMap`. */
 export async function createValhallaEngine(graphDirectory: string): Promise<RoutingEngine> {
-  const actor = new Actor(createValhallaConfig(graphDirectory));
-  retainedActors.push(actor);
+  const client = createValhallaClient(graphDirectory);
+  return addRoutingQueue({
+    findRoute: (pickup, dropoff) => findRoute(client, { pickup, dropoff }),
+  });
+}
 
-  async function findRoute(pickup: Coordinates, dropoff: Coordinates): Promise<Route> {
-    const { routes } = await actor.route({
-      locations: [pickup, dropoff].map(({ lat, lng }) => ({ lat, lon: lng })),
-      costing: 'motorcycle',
-      costing_options: { motorcycle: { shortest: true, top_speed: 10 } },
-      format: 'osrm',
-      shape_format: 'polyline5',
-    });
-    const [{ distance, geometry, legs }] = routes;
-    return {
-      routeMeters: Math.round(distance),
-      routePolyline: geometry,
-      durationSeconds: Math.round(distance / AVERAGE_METERS_PER_SECOND),
-      viaRoads: legs[0].summary.split(', ').filter(Boolean),
-    };
+async function findRoute(client: ValhallaClient, query: TripQuery): Promise<Route> {
+  // A pin's nearest road can belong to a separate network, or be cut off by turn restrictions.
+  const trip =
+    (await findLegalTrip(client, query)) ??
+    (await findLegalTrip(client, { ...query, minReachability: RETRY_MIN_REACHABILITY }));
+  if (!trip) throw new ApiError(502, 'routing_failed', 'No legal path connects pickup and dropoff');
+  return convertToRoute(trip);
+}
+
+async function findLegalTrip(
+  client: ValhallaClient,
+  query: TripQuery,
+): Promise<ValhallaTrip | undefined> {
+  const trip = await findTrip(client, query);
+  if (!trip?.summary.has_toll) return trip;
+  // Between pins on adjacent edges, Valhalla takes private roads as shortcuts. If no trip exists
+  // without entering one, the dropoff itself is on a private road.
+  return (await findTrip(client, { ...query, excludesPrivateRoads: true })) ?? trip;
+}
+
+/** Returns undefined if no path exists. */
+async function findTrip(
+  client: ValhallaClient,
+  query: TripQuery,
+): Promise<ValhallaTrip | undefined> {
+  try {
+    return await client.requestTrip(query);
+  } catch (error) {
+    if (hasErrorCode(error, NO_PATH_ERROR_CODE)) return undefined;
+    if (!hasErrorCode(error, NO_ROAD_ERROR_CODE)) throw error;
+    const point = (await client.hasRoadNearby(query.pickup)) ? 'dropoff' : 'pickup';
+    const message = `${point} is over ${MAX_ROAD_SNAP_METERS} m from a usable road`;
+    throw new ApiError(422, 'no_road_nearby', message, { point });
   }
+}
 
-  return { findRoute };
+function convertToRoute({ summary, shape, maneuvers }: ValhallaTrip): Route {
+  const routeMeters = Math.round(summary.length * METERS_PER_KM);
+  const path = decodePolyline(shape).map(({ lat, lng }) => ({
+    lat: lat / SHAPE_SCALE,
+    lng: lng / SHAPE_SCALE,
+  }));
+  return {
+    routeMeters,
+    routePolyline: encodePolyline(path),
+    durationSeconds: Math.round(routeMeters / AVERAGE_METERS_PER_SECOND),
+    viaRoads: listMainRoads(maneuvers),
+  };
+}
+
+/** Returns the names that cover the most distance, in travel order. */
+function listMainRoads(maneuvers: ValhallaTrip['maneuvers']): string[] {
+  const lengthsByName = new Map<string, number>();
+  for (const { street_names: [name] = [], length } of maneuvers) {
+    if (name && length > 0) lengthsByName.set(name, (lengthsByName.get(name) ?? 0) + length);
+  }
+  const roads = [...lengthsByName].map(([name, length]) => ({ name, length }));
+  const longestRoads = roads
+    .toSorted((first, second) => second.length - first.length)
+    .slice(0, MAX_VIA_ROAD_COUNT);
+  return roads.filter((road) => longestRoads.includes(road)).map((road) => road.name);
 }

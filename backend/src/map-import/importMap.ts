@@ -7,13 +7,14 @@ import type { Logger } from 'pino';
 import { lockMapImport, recordMapImport } from '../models/mapImport';
 import { replaceServiceAreas } from '../models/serviceAreas';
 import { runTransaction } from '../models/transaction';
-import { buildGraph } from './buildGraph';
 import { importPlaces } from './places/importPlaces';
 import { hashMapData, readMapData } from './readMapData';
-import { selectRoadNetwork } from './roadNetwork';
+import { buildGraph } from './roads/buildGraph';
+import { createGraphInput } from './roads/graphInput';
+import { selectUsableEdges } from './roads/usableEdges';
 
 /** Increment this when the same input must give a different graph or different rows. */
-const IMPORT_FORMAT_VERSION = 1;
+const IMPORT_FORMAT_VERSION = 2;
 
 export interface MapImportOptions {
   database: Pool;
@@ -39,7 +40,8 @@ export async function importMap({
     if (hasRows && hasGraph) return logger.info('Map import: input is unchanged');
 
     const { areas, extract } = await readMapData(mapDataDirectory, logger);
-    if (!hasGraph) await buildGraph(selectRoadNetwork(extract), graphDirectory);
+    if (!hasGraph)
+      await buildGraph(createGraphInput(selectUsableEdges(extract), extract), graphDirectory);
     if (hasRows) return;
     await replaceServiceAreas(transaction, areas);
     logger.info(await importPlaces(transaction, extract), 'Map import: finished');

@@ -1,12 +1,13 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { createValhallaConfig } from '../adapters/valhallaConfig';
-import type { OsmExtract } from './osmExtract';
-import { writeOsmPbf } from './osmPbfWriter';
+import { createValhallaConfig } from '../../adapters/valhallaConfig';
+import type { OsmExtract } from '../osmExtract';
+import { writeOsmPbf } from '../osmPbfWriter';
 
 const PACKAGE_DIRECTORY = dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs'));
 const BUILDER_PATH = join(
@@ -16,17 +17,20 @@ const BUILDER_PATH = join(
   'valhalla_build_tiles',
 );
 
-/** Builds the routing graph of `network`. `graphDirectory` appears only once it is complete. */
-export async function buildGraph(network: OsmExtract, graphDirectory: string): Promise<void> {
+/** Builds Valhalla's tiles. `graphDirectory` appears only once it is complete. */
+export async function buildGraph(graphInput: OsmExtract, graphDirectory: string): Promise<void> {
   await mkdir(dirname(graphDirectory), { recursive: true });
   const temporaryDirectory = await mkdtemp(`${graphDirectory}-`);
-  const networkPath = join(temporaryDirectory, 'roads.osm.pbf');
+  const inputPath = join(temporaryDirectory, 'roads.osm.pbf');
   const tileDirectory = join(temporaryDirectory, 'tiles');
   try {
-    await writeOsmPbf(networkPath, network);
+    await writeOsmPbf(inputPath, graphInput);
     const config = JSON.stringify(createValhallaConfig(tileDirectory));
-    await promisify(execFile)(BUILDER_PATH, ['--inline-config', config, networkPath]);
+    await promisify(execFile)(BUILDER_PATH, ['--inline-config', config, inputPath]);
     await rename(tileDirectory, graphDirectory);
+  } catch (error) {
+    // A server of another database can share the cache, and finish the same graph first.
+    if (!existsSync(graphDirectory)) throw error;
   } finally {
     await rm(temporaryDirectory, { recursive: true });
   }
