@@ -4,6 +4,8 @@ import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { getErrorCode, SetupError } from './setupError';
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -20,14 +22,56 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   return pool;
 }
 
-export async function runMigrations(databaseUrl: string): Promise<void> {
-  await runner({
-    databaseUrl,
-    dir: MIGRATIONS_DIRECTORY,
-    direction: 'up',
-    migrationsTable: 'migrations',
-    advisoryLockMode: 'wait',
-    singleTransaction: true,
-    log: () => undefined,
+/** Runs `execute` on a connection of its own. @throws SetupError if PostgreSQL is unreachable. */
+export async function runWithClient<Result>(
+  databaseUrl: string,
+  execute: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: Error) => {
+    // The AggregateError of a host with several addresses has an empty message.
+    const cause = error.message || getErrorCode(error);
+    throw new SetupError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${cause}). Start it, or correct DATABASE_URL.`,
+    );
+  });
+  try {
+    return await execute(client);
+  } finally {
+    await client.end();
+  }
+}
+
+async function assertPostgisIsAvailable(client: pg.Client): Promise<void> {
+  const { rowCount } = await client.query(
+    `SELECT FROM pg_available_extensions WHERE name = 'postgis'`,
+  );
+  if (rowCount === 0) {
+    throw new SetupError(
+      `PostgreSQL at ${client.host}:${client.port} has no PostGIS. Install it (Debian: postgresql-<version>-postgis-3, Homebrew: postgis).`,
+    );
+  }
+}
+
+/** `up` applies all pending migrations and `down` reverts the last one. Returns their names. */
+export function runMigrations(
+  databaseUrl: string,
+  direction: 'up' | 'down' = 'up',
+): Promise<string[]> {
+  return runWithClient(databaseUrl, async (client) => {
+    await assertPostgisIsAvailable(client);
+    const migrations = await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      direction,
+      migrationsTable: 'migrations',
+      advisoryLockMode: 'wait',
+      singleTransaction: true,
+      log: () => undefined,
+    });
+    return migrations.map(({ name }) => name);
   });
 }

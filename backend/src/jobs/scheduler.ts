@@ -23,7 +23,12 @@ export function startJobs(dependencies: Dependencies, jobs: Job[]): () => Promis
   }
 
   const tasks = jobs.map((job) =>
-    cron.schedule(job.schedule, () => runJob(job), { noOverlap: true }),
+    cron.schedule(job.schedule, () => runJob(job), {
+      noOverlap: true,
+      // The next run processes whatever a missed run would have.
+      suppressMissedWarning: true,
+      logger: dependencies.logger.child({ job: job.run.name }),
+    }),
   );
 
   return async () => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
 import { listFeedback } from '../services/feedback';
+import { listUnsettledRefunds } from '../services/refunds';
 import { handleSosAlert, listSosReports } from '../services/sos';
 
 const pageQuerySchema = z.object({ cursor: z.uuid().optional() });
@@ -25,6 +26,10 @@ export function createOperatorRouter(dependencies: Dependencies): Router {
   router.get('/feedback', async (request, response) => {
     const { cursor } = pageQuerySchema.parse(request.query);
     response.json(await listFeedback(dependencies, cursor));
+  });
+
+  router.get('/unsettled-refunds', async (_request, response) => {
+    response.json({ items: await listUnsettledRefunds(dependencies) });
   });
 
   return router;

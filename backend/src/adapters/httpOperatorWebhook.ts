@@ -1,0 +1,19 @@
+import { SECOND_MS } from '@jekpas/contracts';
+import axios from 'axios';
+
+import type { OperatorWebhook } from './operatorWebhook';
+
+const DEFAULT_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Credentials in `url` are sent as HTTP Basic authentication. */
+export function createHttpOperatorWebhook(
+  url: string,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+): OperatorWebhook {
+  return {
+    async postEvent(event) {
+      // A redirect, such as one to a login page, must not count as an acknowledgement.
+      await axios.post(url, event, { maxRedirects: 0, signal: AbortSignal.timeout(timeoutMs) });
+    },
+  };
+}
