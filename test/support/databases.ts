@@ -1,9 +1,15 @@
 import { randomBytes } from 'node:crypto';
 
-import pg from 'pg';
+import type { QueryResult } from 'pg';
 
-export const DATABASE_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/jekpas';
+import { runWithClient } from '../../backend/src/config/database';
+import {
+  DEFAULT_DATABASE_URL,
+  MAINTENANCE_DATABASE_NAME,
+  replaceDatabaseName,
+} from '../../dev/server/database';
+
+const DATABASE_URL = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
 export interface TemporaryDatabase {
   name: string;
@@ -11,24 +17,12 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-/** Returns the URL of `databaseName` on the server of DATABASE_URL. */
-function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(DATABASE_URL);
-  url.pathname = databaseName;
-  return url.href;
-}
-
-export async function queryMaintenanceDatabase(
+export function queryMaintenanceDatabase(
   sql: string,
   values: unknown[] = [],
-): Promise<pg.QueryResult> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
-  try {
-    return await client.query(sql, values);
-  } finally {
-    await client.end();
-  }
+): Promise<QueryResult> {
+  const maintenanceUrl = replaceDatabaseName(DATABASE_URL, MAINTENANCE_DATABASE_NAME);
+  return runWithClient(maintenanceUrl, (client) => client.query(sql, values));
 }
 
 export async function createTemporaryDatabase(
@@ -40,7 +34,7 @@ export async function createTemporaryDatabase(
   );
   return {
     name,
-    url: getDatabaseUrl(name),
+    url: replaceDatabaseName(DATABASE_URL, name),
     async drop() {
       await queryMaintenanceDatabase(`DROP DATABASE ${name} WITH (FORCE)`);
     },

@@ -6,7 +6,7 @@ import {
   type ClientEvent,
   type ServerEvent,
 } from '@jekpas/contracts';
-import { WebSocket, type ClientOptions } from 'ws';
+import { WebSocket } from 'ws';
 
 type EventOfType<Type> = Extract<ServerEvent, { type: Type }>;
 
@@ -22,12 +22,8 @@ export interface TestSocket {
 }
 
 /** Opens a socket and sends no `auth` event. */
-export async function connectSocket(
-  { url }: { url: string },
-  path: string,
-  options?: ClientOptions,
-): Promise<TestSocket> {
-  const webSocket = new WebSocket(`${url}${path}`, options);
+export async function connectSocket({ url }: { url: string }, path: string): Promise<TestSocket> {
+  const webSocket = new WebSocket(`${url}${path}`);
   const events: ServerEvent[] = [];
   webSocket.on('message', (frame) => events.push(JSON.parse(String(frame))));
   const frames = on(webSocket, 'message', { close: ['close'] });
