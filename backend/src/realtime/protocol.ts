@@ -12,6 +12,7 @@ export const CLOSE_CODES = {
   ...SOCKET_CLOSE_CODES,
 } as const;
 
+const MAX_UNSENT_BYTES = 1024 * 1024;
 const SOCKET_PATH_PATTERN = /^\/(?<type>order|thread)s\/(?<id>[^/]+)\/socket(?:\?|$)/;
 
 const topicSchema = z.object({ type: z.enum(['order', 'thread']), id: z.uuid().toLowerCase() });
@@ -20,6 +21,8 @@ export function parseTopic(url = ''): Topic | undefined {
   return topicSchema.safeParse(url.match(SOCKET_PATH_PATTERN)?.groups).data;
 }
 
+/** Terminates a socket whose client has stopped reading. */
 export function sendEvent(socket: WebSocket, event: ServerEvent): void {
+  if (socket.bufferedAmount > MAX_UNSENT_BYTES) return socket.terminate();
   socket.send(JSON.stringify(event));
 }

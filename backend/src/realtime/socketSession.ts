@@ -19,6 +19,7 @@ import { CLOSE_CODES, sendEvent } from './protocol';
 const AUTH_TIMEOUT_MS = 10_000;
 /** The socket is paused while more frames than this wait to be handled. */
 const MAX_QUEUED_FRAMES = 16;
+const MAX_SOCKETS_PER_TOKEN = 100;
 
 export interface SocketSession {
   dependencies: Dependencies;
@@ -30,7 +31,7 @@ export interface SocketSession {
 
 /** Handles the socket's frames one at a time. Resolves once it has closed and none is left. */
 export async function runSocketSession(session: SocketSession): Promise<void> {
-  const { socket } = session;
+  const { dependencies, rateLimiter, socket } = session;
   // Not `unauthorized`: after a slow network, the same token must be tried again.
   const authTimeout = setTimeout(() => socket.close(CLOSE_CODES.policyViolation), AUTH_TIMEOUT_MS);
   socket.once('message', () => clearTimeout(authTimeout));
@@ -41,6 +42,7 @@ export async function runSocketSession(session: SocketSession): Promise<void> {
   for await (const [frame] of frames) {
     let input: unknown;
     try {
+      if (participant) await consumeRateLimit(rateLimiter, participant.id, dependencies.clock);
       input = parseJson(String(frame));
       if (participant) await handleMessageEvent(session, participant, input);
       else participant = await handleAuthEvent(session, input);
@@ -48,9 +50,14 @@ export async function runSocketSession(session: SocketSession): Promise<void> {
       const { code, message } = convertToApiError(session, error);
       const messageId = messageInputSchema.pick({ id: true }).safeParse(input).data?.id;
       sendEvent(socket, { type: 'error', code, message, messageId });
-      if (!participant) return socket.close(getRefusalCloseCode(code));
+      if (!participant || code === 'rate_limited') {
+        socket.close(getRefusalCloseCode(code));
+        break;
+      }
     }
   }
+  // A paused socket would never read the client's close frame.
+  socket.resume();
 }
 
 async function handleAuthEvent(session: SocketSession, input: unknown): Promise<Participant> {
@@ -61,7 +68,7 @@ async function handleAuthEvent(session: SocketSession, input: unknown): Promise<
   }
 
   // Before the token is checked, so that no revocation falls between the two steps.
-  closeOnRevocation(session, event.token);
+  registerToken(session, event.token);
   const participant = await authenticateParticipant(dependencies, event.token);
   await consumeRateLimit(rateLimiter, participant.id, dependencies.clock);
   await authorizeTopic(dependencies, participant, topic);
@@ -75,11 +82,10 @@ async function handleAuthEvent(session: SocketSession, input: unknown): Promise<
 }
 
 async function handleMessageEvent(
-  { dependencies, rateLimiter, socket, topic }: SocketSession,
+  { dependencies, socket, topic }: SocketSession,
   sender: Participant,
   input: unknown,
 ): Promise<void> {
-  await consumeRateLimit(rateLimiter, sender.id, dependencies.clock);
   const { data: event, error } = clientEventSchema.safeParse(input);
   if (error) throw createValidationError(error);
   if (event.type === 'auth') {
@@ -92,8 +98,12 @@ async function handleMessageEvent(
   if (isResend) sendEvent(socket, { type: 'message.new', message });
 }
 
-function closeOnRevocation({ listener, socket }: SocketSession, token: string): void {
+/** Counts the socket against the limit of `token`, and closes it when `token` is revoked. */
+function registerToken({ listener, socket }: SocketSession, token: string): void {
   const tokenHash = hashToken(token).toString('hex');
+  if (listener.revocations.listenerCount(tokenHash) >= MAX_SOCKETS_PER_TOKEN) {
+    throw new ApiError(429, 'rate_limited', `token already has ${MAX_SOCKETS_PER_TOKEN} sockets`);
+  }
   const closeSocket = (): void => socket.close(CLOSE_CODES.unauthorized);
   listener.revocations.on(tokenHash, closeSocket);
   socket.once('close', () => listener.revocations.off(tokenHash, closeSocket));

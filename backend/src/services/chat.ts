@@ -41,7 +41,10 @@ export async function requireThread(
   threadId: string,
 ): Promise<StoredThread> {
   const thread = await findThread(database, participant, threadId);
-  if (!thread) throw createNotFoundError('threadId', threadId);
+  // A school loses access when its chat is disabled or the child moves to another school.
+  if (!thread || (participant.role === 'school' && !thread.isOpen)) {
+    throw createNotFoundError('threadId', threadId);
+  }
   return thread;
 }
 
