@@ -1,0 +1,130 @@
+import type {
+  FrequentTrip,
+  Order,
+  OrderInput,
+  Page,
+  Rating,
+  ServiceGroup,
+} from '@jekpas/contracts';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { invalidateChildren } from './children';
+import { getItems, getJson, sendJson } from './client';
+import { PERSISTED_QUERY, queryClient } from './queryClient';
+
+const LISTS_KEY = ['orderLists'];
+const ACTIVE_ORDERS_KEY = [...LISTS_KEY, 'active'];
+const HISTORY_KEY = [...LISTS_KEY, 'history'];
+const FREQUENT_TRIPS_KEY = [...LISTS_KEY, 'frequentTrips'];
+
+type OrderHistory = InfiniteData<Page<Order>>;
+
+function getOrderKey(orderId: string): string[] {
+  return ['order', orderId];
+}
+
+function flattenHistory(history: OrderHistory): Order[] {
+  return history.pages.flatMap((page) => page.items);
+}
+
+/** Lets an order open at once, and offline, from any list that has it. */
+function findListedOrder(orderId: string): Order | undefined {
+  const activeOrders = queryClient.getQueryData<Order[]>(ACTIVE_ORDERS_KEY) ?? [];
+  const pastOrders = queryClient
+    .getQueriesData<OrderHistory>({ queryKey: HISTORY_KEY })
+    .flatMap(([, history]) => (history ? flattenHistory(history) : []));
+  return [...activeOrders, ...pastOrders].find((order) => order.id === orderId);
+}
+
+function invalidateOrderLists(): void {
+  void queryClient.invalidateQueries({ queryKey: LISTS_KEY });
+}
+
+/** Refetches the order and every list that may contain it. */
+export function invalidateOrder(orderId: string): Promise<void> {
+  invalidateOrderLists();
+  return queryClient.invalidateQueries({ queryKey: getOrderKey(orderId) });
+}
+
+function cacheOrder(order: Order): void {
+  queryClient.setQueryData(getOrderKey(order.id), order);
+  invalidateOrderLists();
+}
+
+export function useOrder(orderId: string): UseQueryResult<Order> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: getOrderKey(orderId),
+    queryFn: ({ signal }) => getJson<Order>(`/orders/${orderId}`, { signal }),
+    initialData: () => findListedOrder(orderId),
+  });
+}
+
+export function useActiveOrders(): UseQueryResult<Order[]> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ACTIVE_ORDERS_KEY,
+    queryFn: ({ signal }) => getItems<Order>('/orders', { params: { status: 'active' }, signal }),
+  });
+}
+
+export function useOrderHistory(service?: ServiceGroup): UseInfiniteQueryResult<Order[]> {
+  return useInfiniteQuery({
+    ...PERSISTED_QUERY,
+    queryKey: [...HISTORY_KEY, { service }],
+    queryFn: ({ pageParam, signal }) =>
+      getJson<Page<Order>>('/orders', { params: { service, cursor: pageParam }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenHistory,
+  });
+}
+
+export function useFrequentTrips(): UseQueryResult<FrequentTrip[]> {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: FREQUENT_TRIPS_KEY,
+    queryFn: ({ signal }) => getItems<FrequentTrip>('/frequent-trips', { signal }),
+  });
+}
+
+export function useCreateOrder(): UseMutationResult<Order, Error, OrderInput> {
+  return useMutation({
+    mutationFn: (input) => sendJson<Order>('POST', '/orders', input),
+    onSuccess: (order) => {
+      cacheOrder(order);
+      // A school order changes the child's `homePlace`.
+      if (order.childId) invalidateChildren();
+    },
+  });
+}
+
+/** Takes the order's id. */
+export function useCancelOrder(): UseMutationResult<Order, Error, string> {
+  return useMutation({
+    mutationFn: (orderId) => sendJson<Order>('POST', `/orders/${orderId}/cancel`),
+    onSuccess: cacheOrder,
+    onError: (_error, orderId) => void invalidateOrder(orderId),
+  });
+}
+
+export function useRateOrder(orderId: string): UseMutationResult<Rating, Error, Rating> {
+  return useMutation({
+    mutationFn: (rating) => sendJson<Rating>('POST', `/orders/${orderId}/rating`, rating),
+    onSuccess: (rating) => {
+      queryClient.setQueryData<Order>(
+        getOrderKey(orderId),
+        (order) => order && { ...order, rating },
+      );
+    },
+    onSettled: () => void invalidateOrder(orderId),
+  });
+}

@@ -1,0 +1,18 @@
+export const signIn = {
+  tagline: 'Your neighborhood ojek, at a fixed fare.',
+  phoneTitle: 'Enter your mobile number',
+  phoneHint: "We'll text you a 6-digit code.",
+  phoneLabel: 'Mobile number',
+  sendCode: 'Send code',
+  codeTitle: 'Enter the code',
+  codeSentTo: 'We texted a 6-digit code to',
+  codeLabel: 'Code digit',
+  codeWarning: 'Keep this code to yourself. Jekpas and its partners will never ask for it.',
+  verifying: 'Checking your code',
+  wrongCode_one: 'Wrong code. {{count}} attempt left.',
+  wrongCode_other: 'Wrong code. {{count}} attempts left.',
+  resendIn: 'Resend code in {{time}}',
+  resend: 'Resend code',
+  codeResent: 'A new code is on its way',
+  lockedFor: 'For your safety this number is locked. Try again in {{time}}.',
+};

@@ -1,0 +1,40 @@
+import type { en } from '../en';
+
+export const order: typeof en.order = {
+  services: { ride: 'Ojek', delivery: 'Kirim', school: 'Sekolah' },
+  schoolTitles: { school_depart: '{{name}} ke sekolah', school_return: '{{name}} pulang sekolah' },
+  points: { pickup: 'Titik jemput', dropoff: 'Tujuan' },
+  changePoint: { pickup: 'Ubah titik jemput', dropoff: 'Ubah tujuan' },
+  near: 'Dekat {{name}}',
+  itemTypes: { package: 'Paket', document: 'Dokumen', groceries: 'Belanjaan' },
+  payMethods: { qris: 'QRIS', cash: 'Tunai' },
+  fare: {
+    fixedFare: 'Harga pas',
+    tripFare: 'Tarif perjalanan',
+    appFee: 'Biaya aplikasi',
+    rounding: 'Pembulatan',
+    total: 'Total',
+  },
+  statuses: {
+    awaiting_payment: 'Menunggu pembayaran',
+    searching: 'Mencari mitra',
+    accepted: 'Mitra menuju lokasi',
+    picked_up: 'Dalam perjalanan',
+    completed: 'Selesai',
+    delivered: 'Terkirim',
+    cancelled: 'Dibatalkan',
+    no_partner: 'Tidak dapat mitra',
+  },
+  paymentStates: {
+    pending: 'Belum dibayar',
+    paid: 'Lunas via QRIS',
+    cashDue: 'Bayar tunai',
+    refundPending: 'Dana diproses',
+    refunded: 'Dana kembali',
+    notCharged: 'Tidak ditagih',
+  },
+  plate: 'Pelat nomor {{plate}}',
+  partnerRating: 'Nilai {{rating}} dari 5',
+  newPartner: 'Mitra baru',
+  routeMap: 'Peta rute',
+};
