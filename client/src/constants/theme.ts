@@ -5,6 +5,7 @@ export const COLORS = {
   'brand-light': '#FFF9E5',
   ink: '#0F172A',
   muted: '#566479',
+  placeholder: '#6B778C',
   subtle: '#8492A6',
   outline: '#CBD5E1',
   border: '#E2E8F0',
@@ -50,5 +51,4 @@ export const SHADOWS = {
   panel: { boxShadow: '0 -6px 24px rgba(15, 23, 42, 0.12)' },
 } as const;
 
-export const SCREEN_MARGIN = 20;
 export const MAX_FONT_SCALE = 1.5;

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Toast, type ToastProps } from '../components/Toast';
 import { useRequiredContext } from './useRequiredContext';
@@ -39,8 +39,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast {...toast} />}
+      <View className="flex-1">
+        {children}
+        {toast && <Toast {...toast} />}
+      </View>
     </ToastContext>
   );
 }

@@ -66,3 +66,8 @@ export function formatCountdown(seconds: number): string {
 export function formatPhone(phone: string): string {
   return phone.replace(/^\+62(\d{3})(\d{4})(\d+)$/, '+62 $1-$2-$3');
 }
+
+/** `07:24 · 4.3 km`, without the details that are empty. */
+export function joinDetails(...details: (string | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

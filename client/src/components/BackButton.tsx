@@ -1,0 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, type IconButtonProps } from './IconButton';
+
+export function BackButton({ variant }: Pick<IconButtonProps, 'variant'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="arrow-left" variant={variant} accessibilityLabel={t('common.back')} onPress={navigation.goBack} />
+  );
+}

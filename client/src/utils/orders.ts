@@ -1,0 +1,46 @@
+import { ACTIVE_STATUSES, RATING_WINDOW_MS, type FrequentTrip, type Order, type OrderStatus } from '@jekpas/contracts';
+
+import { getServerTime } from '../api/serverClock';
+import type { PlannedTrip } from '../navigation/routes';
+
+export const STAR_VALUES = [1, 2, 3, 4, 5];
+
+export type DisplayStatus = OrderStatus | 'delivered';
+export type PaymentState = 'pending' | 'paid' | 'cashDue' | 'refundPending' | 'refunded' | 'notCharged';
+
+export function isOrderActive({ status }: Order): boolean {
+  return ACTIVE_STATUSES.includes(status);
+}
+
+export function isPartnerEnRoute({ status }: Order): boolean {
+  return status === 'accepted' || status === 'picked_up';
+}
+
+export function getDisplayStatus({ status, service }: Pick<Order, 'status' | 'service'>): DisplayStatus {
+  return status === 'completed' && service === 'delivery' ? 'delivered' : status;
+}
+
+export function getPaymentState({ status, payStatus }: Order): PaymentState {
+  if (payStatus === 'refunded') return 'refunded';
+  if (status === 'cancelled' || status === 'no_partner') {
+    return payStatus === 'paid' ? 'refundPending' : 'notCharged';
+  }
+  if (payStatus === 'cash_due') return 'cashDue';
+  return payStatus === 'paid' ? 'paid' : 'pending';
+}
+
+/** True if the order ended because its QR expired or the payment failed. */
+export function hasPaymentLapsed({ status, statusEvents }: Order): boolean {
+  return status === 'cancelled' && !statusEvents.some((event) => event.status === 'searching');
+}
+
+export function canRateOrder({ rating, completedAt }: Order): boolean {
+  if (rating || !completedAt) return false;
+  return getServerTime() <= Date.parse(completedAt) + RATING_WINDOW_MS;
+}
+
+/** A school trip of a child who has since been deleted is repeated as a ride. */
+export function createRepeatTrip({ service, childId, pickup, dropoff }: Order | FrequentTrip): PlannedTrip {
+  if (childId) return { service, childId, pickup, dropoff };
+  return { service: service === 'delivery' ? 'delivery' : 'ride', pickup, dropoff };
+}
