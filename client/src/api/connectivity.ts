@@ -17,6 +17,14 @@ export function useIsOnline(): boolean {
   return useSyncExternalStore(subscribeToOnlineStatus, () => onlineManager.isOnline());
 }
 
+function subscribeToForegroundStatus(listener: () => void): () => void {
+  return focusManager.subscribe(listener);
+}
+
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(subscribeToForegroundStatus, () => focusManager.isFocused());
+}
+
 /** Sends a request only so that the API client records whether the server is reachable. */
 export function probeConnection(): void {
   getJson('/health', { timeout: PROBE_INTERVAL_MS }).catch(() => undefined);

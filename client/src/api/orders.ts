@@ -5,6 +5,7 @@ import type {
   Page,
   Rating,
   ServiceGroup,
+  ShareLink,
 } from '@jekpas/contracts';
 import {
   useInfiniteQuery,
@@ -18,7 +19,7 @@ import {
 
 import { invalidateChildren } from './children';
 import { getItems, getJson, sendJson } from './client';
-import { PERSISTED_QUERY, queryClient } from './queryClient';
+import { PERSISTED_QUERY, queryClient, refetchQueries } from './queryClient';
 
 const LISTS_KEY = ['orderLists'];
 const ACTIVE_ORDERS_KEY = [...LISTS_KEY, 'active'];
@@ -45,13 +46,13 @@ function findListedOrder(orderId: string): Order | undefined {
 }
 
 function invalidateOrderLists(): void {
-  void queryClient.invalidateQueries({ queryKey: LISTS_KEY });
+  refetchQueries(LISTS_KEY);
 }
 
 /** Refetches the order and every list that may contain it. */
-export function invalidateOrder(orderId: string): Promise<void> {
+export function invalidateOrder(orderId: string): void {
   invalidateOrderLists();
-  return queryClient.invalidateQueries({ queryKey: getOrderKey(orderId) });
+  refetchQueries(getOrderKey(orderId));
 }
 
 function cacheOrder(order: Order): void {
@@ -104,6 +105,8 @@ export function useCreateOrder(): UseMutationResult<Order, Error, OrderInput> {
       // A school order changes the child's `homePlace`.
       if (order.childId) invalidateChildren();
     },
+    // If only the response was lost, the order exists and must appear on Home.
+    onError: invalidateOrderLists,
   });
 }
 
@@ -112,7 +115,16 @@ export function useCancelOrder(): UseMutationResult<Order, Error, string> {
   return useMutation({
     mutationFn: (orderId) => sendJson<Order>('POST', `/orders/${orderId}/cancel`),
     onSuccess: cacheOrder,
-    onError: (_error, orderId) => void invalidateOrder(orderId),
+    onError: (_error, orderId) => invalidateOrder(orderId),
+  });
+}
+
+export function useShareOrder(
+  orderId: string,
+  shareLink: (link: ShareLink) => Promise<void>,
+): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => sendJson<ShareLink>('POST', `/orders/${orderId}/share`).then(shareLink),
   });
 }
 
@@ -125,6 +137,6 @@ export function useRateOrder(orderId: string): UseMutationResult<Rating, Error, 
         (order) => order && { ...order, rating },
       );
     },
-    onSettled: () => void invalidateOrder(orderId),
+    onSettled: () => invalidateOrder(orderId),
   });
 }

@@ -23,6 +23,10 @@ export function useProfile(): UseQueryResult<User> {
   });
 }
 
+export function useDeleteAccount(onDeleted: () => Promise<void>): UseMutationResult<undefined, Error, void> {
+  return useMutation({ mutationFn: () => sendJson('DELETE', '/me'), onSuccess: onDeleted });
+}
+
 export function useUpdateProfile(): UseMutationResult<User, Error, ProfileInput> {
   return useMutation({
     mutationFn: (input) => sendJson<User>('PATCH', '/me', input),

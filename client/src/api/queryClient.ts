@@ -1,7 +1,7 @@
 import { DAY_MS } from '@jekpas/contracts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { STORAGE_KEYS } from '../constants/storageKeys';
@@ -26,6 +26,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Also restarts a first fetch in progress, whose response may predate the change. */
+export function refetchQueries(queryKey: QueryKey): void {
+  void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+}
 
 function shouldPersistQuery({ meta, state }: Query): boolean {
   return meta?.isPersisted === true && Date.now() - state.dataUpdatedAt < OFFLINE_CACHE_TTL_MS;

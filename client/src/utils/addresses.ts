@@ -8,7 +8,7 @@ export function findAddressAt(addresses: SavedAddress[], position: Coordinates):
   return addresses.find(({ place }) => measureDistanceMeters(place, position) <= SAME_ADDRESS_METERS);
 }
 
-export function getAddressIcon({ name }: SavedAddress): IconName {
+export function getAddressIcon({ name }: Pick<SavedAddress, 'name'>): IconName {
   if (/^(home|rumah)$/i.test(name)) return 'home-outline';
   return /^(office|work|kantor)$/i.test(name) ? 'briefcase-outline' : 'bookmark-outline';
 }

@@ -8,6 +8,7 @@ import { SHADOWS } from '../../constants/theme';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
+import { IconButton, type IconButtonProps } from '../IconButton';
 
 interface MapPageProps {
   map: Omit<MapViewProps, 'padding'>;
@@ -53,6 +54,15 @@ export function MapPage({ map, header, overlay, children, footer }: MapPageProps
           {footer && <View className="gap-2.5 px-5 pt-3">{footer}</View>}
         </View>
       </KeyboardStickyView>
+    </View>
+  );
+}
+
+/** Recentres the map. It belongs in the `overlay` of a `MapPage`. */
+export function MapButton(props: Pick<IconButtonProps, 'accessibilityLabel' | 'onPress'>): ReactElement {
+  return (
+    <View className="absolute bottom-7 right-4">
+      <IconButton icon="crosshairs-gps" variant="floating" {...props} />
     </View>
   );
 }

@@ -1,0 +1,20 @@
+import type { Order, PartnerLocation } from '@jekpas/contracts';
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import { PERSISTED_QUERY, queryClient } from './queryClient';
+
+// Cached apart from the order, so that a new position re-renders only the views that show it.
+const LOCATION_KEY = 'partnerLocation';
+
+queryClient.setQueryDefaults([LOCATION_KEY], PERSISTED_QUERY);
+
+export function cachePartnerLocation(location: PartnerLocation): void {
+  queryClient.setQueryData([LOCATION_KEY, location.orderId], location);
+}
+
+/** Returns the newer of the socket's last position and the one fetched with `order`. */
+export function usePartnerLocation({ id, partnerLocation }: Order): PartnerLocation | null {
+  const { data: socketLocation } = useQuery<PartnerLocation>({ queryKey: [LOCATION_KEY, id], queryFn: skipToken });
+  if (!socketLocation) return partnerLocation;
+  return partnerLocation && partnerLocation.at > socketLocation.at ? partnerLocation : socketLocation;
+}

@@ -1,0 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_TEXT_LENGTH, placeSchema, type Place, type TripPoint } from '@jekpas/contracts';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BackButton } from '../../components/BackButton';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
+import { FormField } from '../../components/FormField';
+import { MapPage } from '../../components/layouts/MapPage';
+import { LocationBanner } from '../../components/LocationBanner';
+import { Notice } from '../../components/Notice';
+import { PlaceSearchButton } from '../../components/SearchField';
+import { Text } from '../../components/Text';
+import { AddressChips } from './AddressChips';
+import { CenterPin } from './CenterPin';
+import { LocateButton } from './LocateButton';
+import { PinSummary } from './PinSummary';
+import { convertToPlace, PlaceSearch } from './PlaceSearch';
+import { SaveAddressSheet } from './SaveAddressSheet';
+import { usePin } from './usePin';
+
+const noteSchema = placeSchema.pick({ landmarkNote: true });
+
+interface PlacePickerProps {
+  purpose: TripPoint | 'address';
+  initialPlace?: Place;
+  startsWithSearch?: boolean;
+  /** Replaces the "Save address" button. */
+  action?: ReactNode;
+  onConfirm: (place: Place) => void;
+}
+
+export function PlacePicker({ purpose, initialPlace, startsWithSearch = false, action, onConfirm }: PlacePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const point = purpose === 'dropoff' ? 'dropoff' : 'pickup';
+  const pin = usePin(initialPlace, purpose !== 'dropoff');
+  const [isSearching, setIsSearching] = useState(startsWithSearch);
+  const [placeToSave, setPlaceToSave] = useState<Place | null>(null);
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(noteSchema),
+    defaultValues: { landmarkNote: initialPlace?.landmarkNote ?? '' },
+    mode: 'onChange',
+  });
+  const hasTypedNote = formState.isDirty;
+
+  function selectPlace({ landmarkNote, ...place }: Place): void {
+    pin.moveToPlace(place);
+    if (!hasTypedNote) reset({ landmarkNote });
+    setIsSearching(false);
+  }
+
+  function submitPlace(onValid: (place: Place) => void): void {
+    void handleSubmit(({ landmarkNote }) => pin.place && onValid({ ...pin.place, landmarkNote }))();
+  }
+
+  const saveButton = pin.status === 'ready' && (
+    <Chip
+      label={t('common.save')}
+      accessibilityLabel={t('picker.save.title')}
+      icon="bookmark-plus-outline"
+      onPress={() => submitPlace(setPlaceToSave)}
+    />
+  );
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1" aria-hidden={isSearching}>
+        <MapPage
+          map={{
+            camera: pin.camera,
+            accessibilityLabel: t('picker.mapLabel'),
+            places: pin.nearbyPlaces,
+            onPlacePress: (place) => selectPlace(convertToPlace(place)),
+            onDragStart: pin.handleDragStart,
+            onDragEnd: pin.handleDragEnd,
+          }}
+          header={
+            <>
+              <BackButton variant="floating" />
+              <PlaceSearchButton isOverMap onPress={() => setIsSearching(true)} />
+            </>
+          }
+          overlay={
+            <>
+              {purpose !== 'address' && <AddressChips onSelect={selectPlace} />}
+              <CenterPin label={t(`picker.${purpose}.pin`)} color={point} isLifted={pin.status === 'moving'} />
+              <LocateButton onLocate={(position) => pin.moveToPlace({ ...position, label: '' })} />
+            </>
+          }
+          footer={<Button label={t(`picker.${purpose}.confirm`)} isDisabled={pin.status !== 'ready'} onPress={() => submitPlace(onConfirm)} />}
+        >
+          <View className="gap-1.5">
+            <Text variant="title" role="heading">
+              {t(`picker.${purpose}.title`)}
+            </Text>
+            <PinSummary pin={pin} point={point} action={purpose === 'address' ? action : saveButton} />
+          </View>
+          {pin.status === 'unset' && purpose === 'pickup' && <LocationBanner />}
+          {pin.status === 'outsideArea' ? (
+            <Notice tone="danger" icon="map-marker-off" title={t('errors.outside_service_area')} message={t('picker.outsideArea')} />
+          ) : (
+            <FormField
+              control={control}
+              name="landmarkNote"
+              label={t('picker.noteLabel')}
+              placeholder={t('picker.notePlaceholder')}
+              maxLength={MAX_TEXT_LENGTH.landmarkNote}
+              enterKeyHint="done"
+            />
+          )}
+        </MapPage>
+      </View>
+      {isSearching && (
+        <PlaceSearch position={pin.position} nearbyPlaces={pin.nearbyPlaces} onSelect={selectPlace} onClose={() => setIsSearching(false)} />
+      )}
+      <SaveAddressSheet place={placeToSave} onClose={() => setPlaceToSave(null)} />
+      <DiscardChangesSheet hasChanges={hasTypedNote} />
+    </View>
+  );
+}
