@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { registerApp } from '@jekpas/client/src/registerApp';
 
 import { createFakePushService } from '../app/fakePushService';

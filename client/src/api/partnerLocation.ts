@@ -13,8 +13,24 @@ export function cachePartnerLocation(location: PartnerLocation): void {
 }
 
 /** Returns the newer of the socket's last position and the one fetched with `order`. */
-export function usePartnerLocation({ id, partnerLocation }: Order): PartnerLocation | null {
-  const { data: socketLocation } = useQuery<PartnerLocation>({ queryKey: [LOCATION_KEY, id], queryFn: skipToken });
+function selectNewerLocation(
+  { partnerLocation }: Order,
+  socketLocation?: PartnerLocation,
+): PartnerLocation | null {
   if (!socketLocation) return partnerLocation;
-  return partnerLocation && partnerLocation.at > socketLocation.at ? partnerLocation : socketLocation;
+  return partnerLocation && partnerLocation.at > socketLocation.at
+    ? partnerLocation
+    : socketLocation;
+}
+
+export function getPartnerLocation(order: Order): PartnerLocation | null {
+  return selectNewerLocation(order, queryClient.getQueryData([LOCATION_KEY, order.id]));
+}
+
+export function usePartnerLocation(order: Order): PartnerLocation | null {
+  const { data } = useQuery<PartnerLocation>({
+    queryKey: [LOCATION_KEY, order.id],
+    queryFn: skipToken,
+  });
+  return selectNewerLocation(order, data);
 }

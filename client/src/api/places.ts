@@ -1,4 +1,11 @@
-import { MINUTE_MS, type Coordinates, type MapPlace, type NearbyPlaces, type School, type ServiceArea } from '@jekpas/contracts';
+import {
+  MINUTE_MS,
+  type Coordinates,
+  type MapPlace,
+  type NearbyPlaces,
+  type School,
+  type ServiceArea,
+} from '@jekpas/contracts';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
@@ -8,7 +15,11 @@ import { useCollection } from './collection';
 const SEARCH_DEBOUNCE_MS = 200;
 const MAP_DATA_QUERY = { staleTime: 5 * MINUTE_MS, placeholderData: keepPreviousData };
 
-function useSearch<Item>(path: string, text: string, position: Coordinates | null): UseQueryResult<Item[]> {
+function useSearch<Item>(
+  path: string,
+  text: string,
+  position: Coordinates | null,
+): UseQueryResult<Item[]> {
   const [debouncedText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   const params = { q: debouncedText, lat: position?.lat, lng: position?.lng };
   return useQuery({
@@ -19,11 +30,17 @@ function useSearch<Item>(path: string, text: string, position: Coordinates | nul
 }
 
 /** `text` must not be blank. Places near `position` rank first. */
-export function usePlaceSearch(text: string, position: Coordinates | null): UseQueryResult<MapPlace[]> {
+export function usePlaceSearch(
+  text: string,
+  position: Coordinates | null,
+): UseQueryResult<MapPlace[]> {
   return useSearch('/places', text, position);
 }
 
-export function useSchoolSearch(text: string, position: Coordinates | null): UseQueryResult<School[]> {
+export function useSchoolSearch(
+  text: string,
+  position: Coordinates | null,
+): UseQueryResult<School[]> {
   return useSearch('/schools', text, position);
 }
 

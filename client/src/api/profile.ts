@@ -23,7 +23,9 @@ export function useProfile(): UseQueryResult<User> {
   });
 }
 
-export function useDeleteAccount(onDeleted: () => Promise<void>): UseMutationResult<undefined, Error, void> {
+export function useDeleteAccount(
+  onDeleted: () => Promise<void>,
+): UseMutationResult<undefined, Error, void> {
   return useMutation({ mutationFn: () => sendJson('DELETE', '/me'), onSuccess: onDeleted });
 }
 

@@ -29,7 +29,9 @@ export const queryClient = new QueryClient({
 
 /** Also restarts a first fetch in progress, whose response may predate the change. */
 export function refetchQueries(queryKey: QueryKey): void {
-  void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  void queryClient
+    .cancelQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
 }
 
 function shouldPersistQuery({ meta, state }: Query): boolean {

@@ -1,4 +1,10 @@
-import { SECOND_MS, SOCKET_CLOSE_CODES, SOCKET_HEARTBEAT_INTERVAL_MS, type ClientEvent, type ServerEvent } from '@jekpas/contracts';
+import {
+  SECOND_MS,
+  SOCKET_CLOSE_CODES,
+  SOCKET_HEARTBEAT_INTERVAL_MS,
+  type ClientEvent,
+  type ServerEvent,
+} from '@jekpas/contracts';
 import { onlineManager } from '@tanstack/react-query';
 import ReconnectingWebSocket from 'reconnecting-websocket';
 
@@ -16,7 +22,10 @@ export interface SocketConnection {
 }
 
 /** Opens an authenticated socket that reconnects with backoff. Each connection starts with `ready`. */
-export function openSocketConnection(path: string, onEvent: (event: ConnectionEvent) => void): SocketConnection {
+export function openSocketConnection(
+  path: string,
+  onEvent: (event: ConnectionEvent) => void,
+): SocketConnection {
   const socket = new ReconnectingWebSocket(buildApiUrl(path).replace(/^http/, 'ws'), [], {
     // Random, so that the phones of a restarted server do not all return at once.
     minReconnectionDelay: (1 + Math.random()) * SECOND_MS,

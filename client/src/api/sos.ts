@@ -13,7 +13,9 @@ export interface SosDelivery {
 }
 
 async function readStoredDeliveries(): Promise<SosDelivery[]> {
-  const alerts: SosInput[] = JSON.parse((await AsyncStorage.getItem(STORAGE_KEYS.sosQueue)) ?? '[]');
+  const alerts: SosInput[] = JSON.parse(
+    (await AsyncStorage.getItem(STORAGE_KEYS.sosQueue)) ?? '[]',
+  );
   return alerts.map((alert) => ({ alert, status: 'queued' }));
 }
 
@@ -29,7 +31,9 @@ function updateDeliveries(update: (deliveries: SosDelivery[]) => SosDelivery[]):
   const deliveries = update(queryClient.getQueryData(DELIVERIES_QUERY.queryKey) ?? []);
   queryClient.setQueryData(DELIVERIES_QUERY.queryKey, deliveries);
 
-  const unsentAlerts = deliveries.filter(({ status }) => status !== 'sent').map(({ alert }) => alert);
+  const unsentAlerts = deliveries
+    .filter(({ status }) => status !== 'sent')
+    .map(({ alert }) => alert);
   void AsyncStorage.setItem(STORAGE_KEYS.sosQueue, JSON.stringify(unsentAlerts));
 }
 
@@ -40,13 +44,18 @@ export async function deliverSosAlert(alert: SosInput): Promise<void> {
     () => 'queued' as const,
   );
   updateDeliveries((deliveries) =>
-    deliveries.map((delivery) => (delivery.alert.id === alert.id && delivery.status !== 'sent' ? { alert, status } : delivery)),
+    deliveries.map((delivery) =>
+      delivery.alert.id === alert.id && delivery.status !== 'sent' ? { alert, status } : delivery,
+    ),
   );
 }
 
 /** Stores the alert, so that it survives a restart, and sends it. */
 export function raiseSosAlert(alert: SosInput, isOnline: boolean): void {
-  updateDeliveries((deliveries) => [...deliveries, { alert, status: isOnline ? 'sending' : 'queued' }]);
+  updateDeliveries((deliveries) => [
+    ...deliveries,
+    { alert, status: isOnline ? 'sending' : 'queued' },
+  ]);
   void deliverSosAlert(alert);
 }
 

@@ -38,7 +38,9 @@ export function cacheMessage(message: Message): void {
 
   queryClient.setQueryData<MessagePages>(queryKey, (data) => {
     if (!data || flattenMessages(data).some(({ id }) => id === message.id)) return data;
-    const pages = data.pages.map((page, index) => (index === 0 ? { ...page, items: [message, ...page.items] } : page));
+    const pages = data.pages.map((page, index) =>
+      index === 0 ? { ...page, items: [message, ...page.items] } : page,
+    );
     return { ...data, pages };
   });
 }
@@ -57,14 +59,20 @@ export function useMessages(threadId: string): UseInfiniteQueryResult<Message[]>
     ...PERSISTED_QUERY,
     queryKey: getMessagesKey(threadId),
     queryFn: ({ pageParam, signal }) =>
-      getJson<Page<Message>>(`/threads/${threadId}/messages`, { params: { cursor: pageParam }, signal }),
+      getJson<Page<Message>>(`/threads/${threadId}/messages`, {
+        params: { cursor: pageParam },
+        signal,
+      }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenMessages,
   });
 }
 
-export function useMarkThreadRead({ id, orderId }: Thread): UseMutationResult<undefined, Error, void> {
+export function useMarkThreadRead({
+  id,
+  orderId,
+}: Thread): UseMutationResult<undefined, Error, void> {
   return useMutation({
     mutationFn: () => sendJson('POST', `/threads/${id}/read`),
     onSuccess: () => (orderId ? invalidateOrder(orderId) : invalidateChildren()),

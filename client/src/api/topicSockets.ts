@@ -5,7 +5,11 @@ import type { PushTopic } from '../adapters/pushService';
 import { invalidateChildren } from './children';
 import { invalidateOrder } from './orders';
 import { cachePartnerLocation } from './partnerLocation';
-import { openSocketConnection, type ConnectionEvent, type SocketConnection } from './socketConnection';
+import {
+  openSocketConnection,
+  type ConnectionEvent,
+  type SocketConnection,
+} from './socketConnection';
 import { cacheMessage, invalidateThreads } from './threads';
 
 type SocketStatus = 'connecting' | 'connected' | 'disconnected';
@@ -39,7 +43,8 @@ function applyEventToCache(topic: PushTopic, event: ConnectionEvent): void {
 }
 
 function openTopicSocket(topic: PushTopic): TopicSocket {
-  const path = topic.type === 'order' ? getOrderSocketPath(topic.id) : getThreadSocketPath(topic.id);
+  const path =
+    topic.type === 'order' ? getOrderSocketPath(topic.id) : getThreadSocketPath(topic.id);
   const socket: TopicSocket = {
     status: 'connecting',
     listeners: new Set(),
@@ -74,6 +79,9 @@ export function sendTopicEvent(topicId: string, event: ClientEvent): void {
 
 /** Keeps the cached data of a topic current while the calling component is mounted. */
 export function useTopicSocket({ type, id }: PushTopic): SocketStatus {
-  const subscribe = useCallback((listener: () => void) => subscribeToTopic({ type, id }, listener), [type, id]);
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToTopic({ type, id }, listener),
+    [type, id],
+  );
   return useSyncExternalStore(subscribe, () => sockets.get(id)?.status ?? 'connecting');
 }

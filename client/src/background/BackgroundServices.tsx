@@ -23,11 +23,15 @@ export function BackgroundServices(): ReactElement[] {
   const { data: children = [] } = useChildren();
   const topics = [
     ...orders.map(({ id }): PushTopic => ({ type: 'order', id })),
-    ...children.flatMap(({ threadId }): PushTopic[] => (threadId ? [{ type: 'thread', id: threadId }] : [])),
+    ...children.flatMap(({ threadId }): PushTopic[] =>
+      threadId ? [{ type: 'thread', id: threadId }] : [],
+    ),
   ];
 
   useNotifications(topics.length > 0);
-  useBackgroundLocation(orders.some((order) => order.service === 'ride' && isPartnerEnRoute(order)));
+  useBackgroundLocation(
+    orders.some((order) => order.service === 'ride' && isPartnerEnRoute(order)),
+  );
   useSosRetries();
 
   return topics.map((topic) => <TopicSubscription key={topic.id} {...topic} />);

@@ -4,7 +4,10 @@ import type { LocalNotification } from '../adapters/notifications';
 import type { PushMessage } from '../adapters/pushService';
 
 /** Returns null for a message that tells the customer nothing new. */
-export function buildNotification(pushMessage: PushMessage, t: TFunction): LocalNotification | null {
+export function buildNotification(
+  pushMessage: PushMessage,
+  t: TFunction,
+): LocalNotification | null {
   if (pushMessage.type === 'message.new') {
     const { senderRole, threadId, text } = pushMessage.message;
     if (senderRole === 'customer') return null;

@@ -14,7 +14,10 @@ export function useBackgroundLocation(isRiding: boolean): void {
 
   useEffect(() => {
     if (!shouldTrack || !isInForeground) return;
-    const notification = { title: t('notifications.tracking.title'), body: t('notifications.tracking.body') };
+    const notification = {
+      title: t('notifications.tracking.title'),
+      body: t('notifications.tracking.body'),
+    };
     // It fails if the app has just left the foreground. The next return runs this effect again.
     location.startBackgroundUpdates(notification).catch(() => undefined);
   }, [location, shouldTrack, isInForeground, t]);

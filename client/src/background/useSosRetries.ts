@@ -11,7 +11,9 @@ export function useSosRetries(): void {
   const isOnline = useIsOnline();
   const queuedDeliveries = useSosDeliveries().filter(({ status }) => status === 'queued');
   const hasQueuedAlerts = queuedDeliveries.length > 0;
-  const retryAlerts = useEffectEvent(() => queuedDeliveries.forEach(({ alert }) => void deliverSosAlert(alert)));
+  const retryAlerts = useEffectEvent(() =>
+    queuedDeliveries.forEach(({ alert }) => void deliverSosAlert(alert)),
+  );
 
   useEffect(() => {
     if (!hasQueuedAlerts) return;

@@ -6,7 +6,13 @@ import { joinDetails } from '../utils/formatters';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
-export function AddressRow({ address, onPress }: { address: SavedAddress; onPress: () => void }): ReactElement {
+export function AddressRow({
+  address,
+  onPress,
+}: {
+  address: SavedAddress;
+  onPress: () => void;
+}): ReactElement {
   return (
     <ListRow
       leading={<IconTile icon={getAddressIcon(address)} backgroundColor="brand-tint" />}

@@ -7,7 +7,10 @@ import { Text } from './Text';
 export function Avatar({ name }: { name: string }): ReactElement {
   const [initial] = name.toUpperCase();
   return (
-    <View aria-hidden className="h-[52px] w-[52px] items-center justify-center rounded-[18px] bg-brand">
+    <View
+      aria-hidden
+      className="h-[52px] w-[52px] items-center justify-center rounded-[18px] bg-brand"
+    >
       {initial ? (
         <Text variant="title" allowFontScaling={false}>
           {initial}

@@ -8,6 +8,11 @@ export function BackButton({ variant }: Pick<IconButtonProps, 'variant'>): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <IconButton icon="arrow-left" variant={variant} accessibilityLabel={t('common.back')} onPress={navigation.goBack} />
+    <IconButton
+      icon="arrow-left"
+      variant={variant}
+      accessibilityLabel={t('common.back')}
+      onPress={navigation.goBack}
+    />
   );
 }

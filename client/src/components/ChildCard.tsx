@@ -52,7 +52,9 @@ export function ChildCard({ child }: { child: Child }): ReactElement {
           size="medium"
           className="flex-1"
           isDisabled={!isOnline}
-          onPress={() => startBooking({ service: 'school_depart', childId, pickup: home, dropoff: school.place })}
+          onPress={() =>
+            startBooking({ service: 'school_depart', childId, pickup: home, dropoff: school.place })
+          }
         />
         <Button
           label={t('child.return')}
@@ -62,7 +64,9 @@ export function ChildCard({ child }: { child: Child }): ReactElement {
           size="medium"
           className="flex-1"
           isDisabled={!isOnline}
-          onPress={() => startBooking({ service: 'school_return', childId, pickup: school.place, dropoff: home })}
+          onPress={() =>
+            startBooking({ service: 'school_return', childId, pickup: school.place, dropoff: home })
+          }
         />
       </View>
     </View>

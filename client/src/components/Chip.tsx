@@ -17,7 +17,13 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, icon, isSelected, accessibilityLabel }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  accessibilityLabel,
+}: ChipProps): ReactElement {
   const colorClass = isSelected ? 'border-ink bg-ink' : 'border-border bg-white';
   return (
     <Touchable

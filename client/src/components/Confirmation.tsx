@@ -45,7 +45,12 @@ export function Confirmation({
       </View>
       <ErrorNotice error={mutation?.error ?? null} />
       <View className="gap-2.5">
-        <Button label={confirmLabel} variant="danger" isLoading={mutation?.isPending} onPress={onConfirm} />
+        <Button
+          label={confirmLabel}
+          variant="danger"
+          isLoading={mutation?.isPending}
+          onPress={onConfirm}
+        />
         <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
       </View>
     </>

@@ -10,7 +10,11 @@ interface CountdownBadgeProps extends BadgeAppearance {
   formatLabel: (time: string) => string;
 }
 
-export function CountdownBadge({ deadline, formatLabel, ...appearance }: CountdownBadgeProps): ReactElement {
+export function CountdownBadge({
+  deadline,
+  formatLabel,
+  ...appearance
+}: CountdownBadgeProps): ReactElement {
   const remainingSeconds = useRemainingSeconds(deadline);
   return <Badge label={formatLabel(formatCountdown(remainingSeconds))} {...appearance} />;
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DeleteMutation } from '../api/collection';
+import { useCloseEditor } from '../hooks/useCloseEditor';
 import { Confirmation } from './Confirmation';
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
@@ -14,8 +15,15 @@ interface DeleteButtonProps {
   mutation: DeleteMutation;
 }
 
-export function DeleteButton({ itemId, itemName, message, mutation }: DeleteButtonProps): ReactElement {
+/** Asks for confirmation, deletes the item, and closes its editor. */
+export function DeleteButton({
+  itemId,
+  itemName,
+  message,
+  mutation,
+}: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
+  const closeEditor = useCloseEditor();
   const [isConfirming, setIsConfirming] = useState(false);
   const closeSheet = (): void => setIsConfirming(false);
 
@@ -34,7 +42,11 @@ export function DeleteButton({ itemId, itemName, message, mutation }: DeleteButt
           message={message}
           confirmLabel={t('common.delete')}
           mutation={mutation}
-          onConfirm={() => mutation.mutate(itemId)}
+          onConfirm={() =>
+            mutation.mutate(itemId, {
+              onSuccess: () => closeEditor(t('common.itemDeleted', { name: itemName })),
+            })
+          }
           onCancel={closeSheet}
         />
       </Sheet>

@@ -13,7 +13,12 @@ interface EmptyStateProps {
   action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
-export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactElement {
   return (
     <View className="grow items-center justify-center gap-1.5 px-3 py-3">
       <Illustration name={illustration} />

@@ -17,7 +17,12 @@ export interface IconTileProps {
   backgroundColor?: ColorName;
 }
 
-export function IconTile({ icon, size = 'medium', color, backgroundColor = 'control' }: IconTileProps): ReactElement {
+export function IconTile({
+  icon,
+  size = 'medium',
+  color,
+  backgroundColor = 'control',
+}: IconTileProps): ReactElement {
   return (
     <View
       className={`items-center justify-center ${SIZES[size].className}`}

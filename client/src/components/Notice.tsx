@@ -19,7 +19,10 @@ interface NoticeProps {
 export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
   const { color, backgroundColor } = TONES[tone];
   return (
-    <View className="flex-row gap-2.5 rounded-control p-3" style={{ backgroundColor: COLORS[backgroundColor] }}>
+    <View
+      className="flex-row gap-2.5 rounded-control p-3"
+      style={{ backgroundColor: COLORS[backgroundColor] }}
+    >
       <Icon name={icon} size={18} color={color} />
       <View className="flex-1 gap-1">
         <View accessible role={tone === 'danger' ? 'alert' : undefined}>

@@ -13,7 +13,10 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactEleme
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
-  const contentInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [isOnline, insets]);
+  const contentInsets = useMemo(
+    () => (isOnline ? insets : { ...insets, top: 0 }),
+    [isOnline, insets],
+  );
 
   return (
     <View className="flex-1">
@@ -22,7 +25,13 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactEleme
         <View className="bg-ink" style={{ paddingTop: insets.top }}>
           <View className="flex-row items-center justify-center gap-2 px-4 py-2">
             <Icon name="wifi-off" size={16} color="brand" />
-            <Text variant="captionBold" color="white" role="alert" aria-live="polite" className="shrink">
+            <Text
+              variant="captionBold"
+              color="white"
+              role="alert"
+              aria-live="polite"
+              className="shrink"
+            >
               {t('common.offlineBanner')}
             </Text>
           </View>

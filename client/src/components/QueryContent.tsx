@@ -14,7 +14,11 @@ interface QueryContentProps<Data> {
 }
 
 /** Renders the data of `query`, even if it is stale, or else its offline, error or loading state. */
-export function QueryContent<Data>({ query, skeleton = <ListSkeleton />, children }: QueryContentProps<Data>): ReactNode {
+export function QueryContent<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
   const describeError = useDescribeError();
 

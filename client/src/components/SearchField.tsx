@@ -54,9 +54,15 @@ interface PlaceSearchButtonProps {
 }
 
 /** Looks like a search field, and opens the place search. */
-export function PlaceSearchButton({ isOverMap = false, isDisabled, onPress }: PlaceSearchButtonProps): ReactElement {
+export function PlaceSearchButton({
+  isOverMap = false,
+  isDisabled,
+  onPress,
+}: PlaceSearchButtonProps): ReactElement {
   const { t } = useTranslation();
-  const shapeClass = isOverMap ? 'h-12 flex-1 rounded-full bg-white' : 'h-[52px] rounded-control border border-border bg-background';
+  const shapeClass = isOverMap
+    ? 'h-12 flex-1 rounded-full bg-white'
+    : 'h-[52px] rounded-control border border-border bg-background';
   return (
     <Touchable
       disabled={isDisabled}

@@ -43,16 +43,29 @@ export function Sheet({ isVisible, onClose, overlay, children }: SheetProps): Re
       statusBarTranslucent
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-keyboardOverlap} style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-keyboardOverlap}
+        style={styles.container}
+      >
         <View className="grow items-end px-4" style={{ paddingTop: top || MIN_TOP_PADDING }}>
-          <Pressable role="button" aria-label={t('common.closeSheet')} onPress={onClose} className="absolute inset-0" />
+          <Pressable
+            role="button"
+            aria-label={t('common.closeSheet')}
+            onPress={onClose}
+            className="absolute inset-0"
+          />
           <View className="py-2">{overlay}</View>
         </View>
         <View className="shrink rounded-t-sheet bg-white" onAccessibilityEscape={onClose}>
           <View className="mb-4 mt-2.5 h-1 w-10 self-center rounded-full bg-outline" />
           <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             {/* Claims touches, or the modal's swipe handler would block scrolling on Android. */}
-            <View onStartShouldSetResponder={() => true} className="gap-3.5 px-5" style={{ paddingBottom }}>
+            <View
+              onStartShouldSetResponder={() => true}
+              className="gap-3.5 px-5"
+              style={{ paddingBottom }}
+            >
               {children}
             </View>
           </ScrollView>

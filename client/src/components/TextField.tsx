@@ -49,7 +49,9 @@ export function TextField({
           )}
         </View>
       )}
-      <View className={`flex-row items-center rounded-control border ${getFrameClass(Boolean(errorMessage), isFocused)}`}>
+      <View
+        className={`flex-row items-center rounded-control border ${getFrameClass(Boolean(errorMessage), isFocused)}`}
+      >
         {prefix && (
           <View className="-mr-1 border-r border-outline pl-4 pr-3">
             <Text variant="heading">{prefix}</Text>

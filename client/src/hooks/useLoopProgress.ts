@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { Easing, useSharedValue, withRepeat, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  Easing,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 /** Runs from 0 to 1 once in each period. Reanimated stops it if the phone asks for reduced motion. */
 export function useLoopProgress(periodMs: number): SharedValue<number> {

@@ -9,7 +9,11 @@ interface RouteView {
 }
 
 /** Returns the decoded route and a camera that fits it and both pins. */
-export function useRouteView(pickup: Coordinates, dropoff: Coordinates, routePolyline = ''): RouteView {
+export function useRouteView(
+  pickup: Coordinates,
+  dropoff: Coordinates,
+  routePolyline = '',
+): RouteView {
   return useMemo(() => {
     const path = decodePolyline(routePolyline);
     return { path, camera: { type: 'fit', points: [pickup, dropoff, ...path] } };

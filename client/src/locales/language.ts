@@ -6,3 +6,5 @@ const INDONESIAN_READER_CODES = ['id', 'in', 'jv', 'su', 'ms'];
 export function parseLanguage(languageCode: string | null): Language {
   return languageCode === null || INDONESIAN_READER_CODES.includes(languageCode) ? 'id' : 'en';
 }
+
+export const LANGUAGE_NAMES: Record<Language, string> = { id: 'Bahasa Indonesia', en: 'English' };

@@ -29,7 +29,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.background } };
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: COLORS.background },
+};
 
 export function RootNavigator(): ReactElement {
   const { status } = useSession();
@@ -44,15 +47,29 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
           </>
         )}
-        {status === 'onboarding' && <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />}
+        {status === 'onboarding' && (
+          <Stack.Screen name="LocationPermission" component={LocationPermissionScreen} />
+        )}
         {status === 'signedIn' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="PlacePicker" component={PlacePickerScreen} getId={({ params }) => params.point} />
+            <Stack.Screen
+              name="PlacePicker"
+              component={PlacePickerScreen}
+              getId={({ params }) => params.point}
+            />
             <Stack.Screen name="Booking" component={BookingScreen} />
             <Stack.Screen name="ChangePoint" component={ChangePointScreen} />
-            <Stack.Screen name="Trip" component={TripScreen} getId={({ params }) => params.orderId} />
-            <Stack.Screen name="Chat" component={ChatScreen} getId={({ params }) => params.threadId} />
+            <Stack.Screen
+              name="Trip"
+              component={TripScreen}
+              getId={({ params }) => params.orderId}
+            />
+            <Stack.Screen
+              name="Chat"
+              component={ChatScreen}
+              getId={({ params }) => params.threadId}
+            />
             <Stack.Screen name="Completion" component={CompletionScreen} />
             <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
             <Stack.Screen name="EditName" component={EditNameScreen} />

@@ -22,7 +22,11 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="tablist" className="flex-row border-t border-border bg-white" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-white"
+      style={{ paddingBottom: insets.bottom }}
+    >
       {TABS.map(({ name, icon }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'ink' : 'muted';
@@ -34,7 +38,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             onPress={() => navigation.navigate(name)}
             className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
           >
-            <View className={`h-8 w-14 items-center justify-center overflow-hidden rounded-full ${isSelected ? 'bg-brand' : 'bg-white'}`}>
+            <View
+              className={`h-8 w-14 items-center justify-center overflow-hidden rounded-full ${isSelected ? 'bg-brand' : 'bg-white'}`}
+            >
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
             </View>
             <Text variant="footnoteBold" color={color}>

@@ -1,6 +1,17 @@
-import type { Child, DeliveryItem, EmergencyContact, Place, SavedAddress, Service, TripPoint } from '@jekpas/contracts';
+import type {
+  Child,
+  DeliveryItem,
+  EmergencyContact,
+  Place,
+  SavedAddress,
+  Service,
+  TripPoint,
+} from '@jekpas/contracts';
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 /** A trip whose points are still being chosen. */
 export interface TripDraft {
@@ -28,10 +39,11 @@ export type RootStackParamList = {
   Booking: PlannedTrip;
   ChangePoint: { trip: PlannedTrip; point: TripPoint };
   Trip: { orderId: string };
-  Chat: { threadId: string };
+  /** `orderId` makes SOS available even if the thread cannot be loaded. */
+  Chat: { threadId: string; orderId?: string };
   Completion: { orderId: string };
   OrderDetail: { orderId: string };
-  EditName: undefined;
+  EditName: { name: string };
   SavedAddresses: undefined;
   AddressEditor: { address?: SavedAddress };
   EmergencyContacts: undefined;
@@ -44,7 +56,10 @@ export type RootStackParamList = {
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
-export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
 export const navigationRef = createNavigationContainerRef<RootStackParamList>();
 

@@ -4,8 +4,13 @@ import type { IconName } from '../constants/icons';
 
 const SAME_ADDRESS_METERS = 15;
 
-export function findAddressAt(addresses: SavedAddress[], position: Coordinates): SavedAddress | undefined {
-  return addresses.find(({ place }) => measureDistanceMeters(place, position) <= SAME_ADDRESS_METERS);
+export function findAddressAt(
+  addresses: SavedAddress[],
+  position: Coordinates,
+): SavedAddress | undefined {
+  return addresses.find(
+    ({ place }) => measureDistanceMeters(place, position) <= SAME_ADDRESS_METERS,
+  );
 }
 
 export function getAddressIcon({ name }: Pick<SavedAddress, 'name'>): IconName {

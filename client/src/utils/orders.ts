@@ -1,4 +1,10 @@
-import { ACTIVE_STATUSES, RATING_WINDOW_MS, type FrequentTrip, type Order, type OrderStatus } from '@jekpas/contracts';
+import {
+  ACTIVE_STATUSES,
+  RATING_WINDOW_MS,
+  type FrequentTrip,
+  type Order,
+  type OrderStatus,
+} from '@jekpas/contracts';
 
 import { getServerTime } from '../api/serverClock';
 import type { PlannedTrip } from '../navigation/routes';
@@ -6,7 +12,8 @@ import type { PlannedTrip } from '../navigation/routes';
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 
 export type DisplayStatus = OrderStatus | 'delivered';
-export type PaymentState = 'pending' | 'paid' | 'cashDue' | 'refundPending' | 'refunded' | 'notCharged';
+export type PaymentState =
+  'pending' | 'paid' | 'cashDue' | 'refundPending' | 'refunded' | 'notCharged';
 
 export function isOrderActive({ status }: Order): boolean {
   return ACTIVE_STATUSES.includes(status);
@@ -16,7 +23,10 @@ export function isPartnerEnRoute({ status }: Order): boolean {
   return status === 'accepted' || status === 'picked_up';
 }
 
-export function getDisplayStatus({ status, service }: Pick<Order, 'status' | 'service'>): DisplayStatus {
+export function getDisplayStatus({
+  status,
+  service,
+}: Pick<Order, 'status' | 'service'>): DisplayStatus {
   return status === 'completed' && service === 'delivery' ? 'delivered' : status;
 }
 
@@ -40,7 +50,12 @@ export function canRateOrder({ rating, completedAt }: Order): boolean {
 }
 
 /** A school trip of a child who has since been deleted is repeated as a ride. */
-export function createRepeatTrip({ service, childId, pickup, dropoff }: Order | FrequentTrip): PlannedTrip {
+export function createRepeatTrip({
+  service,
+  childId,
+  pickup,
+  dropoff,
+}: Order | FrequentTrip): PlannedTrip {
   if (childId) return { service, childId, pickup, dropoff };
   return { service: service === 'delivery' ? 'delivery' : 'ride', pickup, dropoff };
 }

@@ -19,7 +19,10 @@ const DRAWINGS = {
   ),
   receipt: (
     <>
-      <Path d="M64 124V30a8 8 0 0 1 8-8h52a8 8 0 0 1 8 8v94l-11-8-12 8-11-8-11 8-12-8Z" fill={white} />
+      <Path
+        d="M64 124V30a8 8 0 0 1 8-8h52a8 8 0 0 1 8 8v94l-11-8-12 8-11-8-11 8-12-8Z"
+        fill={white}
+      />
       <Path d="M78 42h26" />
       <Path d="M78 58h40M78 72h40M78 86h22" stroke={outline} />
       <Circle cx={136} cy={100} r={22} fill={brand} />
@@ -39,7 +42,11 @@ const DRAWINGS = {
     <>
       <Rect x={70} y={18} width={60} height={106} rx={12} fill={white} />
       <Path d="M93 28h14" />
-      <Path d="M82 62a26 26 0 0 1 36 0M90 72a14 14 0 0 1 20 0M100 82v.5" stroke={outline} strokeWidth={5} />
+      <Path
+        d="M82 62a26 26 0 0 1 36 0M90 72a14 14 0 0 1 20 0M100 82v.5"
+        stroke={outline}
+        strokeWidth={5}
+      />
       <Circle cx={132} cy={96} r={20} fill={brand} />
       <Path d="M125 89l14 14M139 89l-14 14" />
     </>
@@ -81,14 +88,20 @@ const DRAWINGS = {
   shield: (
     <>
       <Path d="M100 18l42 15v32c0 28-17 47-42 59-25-12-42-31-42-59V33Z" fill={white} />
-      <Path d="M100 92C84 80 77 72 77 62c0-14 17-18 23-6 6-12 23-8 23 6 0 10-7 18-23 30Z" fill={brand} />
+      <Path
+        d="M100 92C84 80 77 72 77 62c0-14 17-18 23-6 6-12 23-8 23 6 0 10-7 18-23 30Z"
+        fill={brand}
+      />
     </>
   ),
   backpack: (
     <>
       <Path d="M88 34v-4a12 12 0 0 1 24 0v4" />
       <Rect x={54} y={80} width={92} height={36} rx={10} fill={pickup} />
-      <Path d="M66 114V62a28 28 0 0 1 28-28h12a28 28 0 0 1 28 28v52a10 10 0 0 1-10 10H76a10 10 0 0 1-10-10Z" fill={brand} />
+      <Path
+        d="M66 114V62a28 28 0 0 1 28-28h12a28 28 0 0 1 28 28v52a10 10 0 0 1-10 10H76a10 10 0 0 1-10-10Z"
+        fill={brand}
+      />
       <Rect x={78} y={82} width={44} height={30} rx={7} fill={white} />
       <Path d="M78 93h44M111 93v8" />
       <Path d="M100 51l9 9-9 9-9-9Z" fill={white} />
@@ -96,9 +109,15 @@ const DRAWINGS = {
   ),
   chat: (
     <>
-      <Path d="M56 24h56a14 14 0 0 1 14 14v24a14 14 0 0 1-14 14H70L54 90V76a14 14 0 0 1-12-14V38a14 14 0 0 1 14-14Z" fill={white} />
+      <Path
+        d="M56 24h56a14 14 0 0 1 14 14v24a14 14 0 0 1-14 14H70L54 90V76a14 14 0 0 1-12-14V38a14 14 0 0 1 14-14Z"
+        fill={white}
+      />
       <Path d="M60 43h46M60 57h26" stroke={outline} />
-      <Path d="M104 62h42a14 14 0 0 1 14 14v16a14 14 0 0 1-12 14v13l-15-13h-29a14 14 0 0 1-14-14V76a14 14 0 0 1 14-14Z" fill={brand} />
+      <Path
+        d="M104 62h42a14 14 0 0 1 14 14v16a14 14 0 0 1-12 14v13l-15-13h-29a14 14 0 0 1-14-14V76a14 14 0 0 1 14-14Z"
+        fill={brand}
+      />
       <Path d="M111 84h.5M125 84h.5M139 84h.5" strokeWidth={6} />
     </>
   ),
@@ -112,7 +131,10 @@ const DRAWINGS = {
   ),
   hourglass: (
     <>
-      <Path d="M74 28h52c0 26-8 32-20 44 12 12 20 18 20 44H74c0-26 8-32 20-44-12-12-20-18-20-44Z" fill={white} />
+      <Path
+        d="M74 28h52c0 26-8 32-20 44 12 12 20 18 20 44H74c0-26 8-32 20-44-12-12-20-18-20-44Z"
+        fill={white}
+      />
       <Path d="M76 116c2-14 12-22 24-26 12 4 22 12 24 26Z" fill={brand} />
       <Rect x={64} y={20} width={72} height={8} rx={4} fill={ink} />
       <Rect x={64} y={116} width={72} height={8} rx={4} fill={ink} />
@@ -122,7 +144,13 @@ const DRAWINGS = {
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
-export function Illustration({ name, width = 200 }: { name: IllustrationName; width?: number }): ReactElement {
+export function Illustration({
+  name,
+  width = 200,
+}: {
+  name: IllustrationName;
+  width?: number;
+}): ReactElement {
   return (
     <Svg width={width} height={width * 0.7} viewBox="0 0 200 140" aria-hidden>
       <Ellipse cx={100} cy={72} rx={80} ry={64} fill={COLORS['brand-tint']} />

@@ -43,7 +43,13 @@ function Riders(): ReactElement {
 }
 
 /** SVG shapes in a 200 × 150 box. */
-export function Scooter({ hasRiders, bodyColor = brand }: { hasRiders: boolean; bodyColor?: string }): ReactElement {
+export function Scooter({
+  hasRiders,
+  bodyColor = brand,
+}: {
+  hasRiders: boolean;
+  bodyColor?: string;
+}): ReactElement {
   return (
     <G fill="none" stroke={ink} strokeWidth={3} strokeLinecap="round" strokeLinejoin="round">
       <Wheel x={54} />

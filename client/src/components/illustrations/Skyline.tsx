@@ -11,7 +11,12 @@ const HEIGHT = 100;
 export function Skyline(): ReactElement {
   const { width } = useWindowDimensions();
   return (
-    <Svg width={width} height={(width * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} aria-hidden>
+    <Svg
+      width={width}
+      height={(width * HEIGHT) / WIDTH}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      aria-hidden
+    >
       <G fill={COLORS['brand-shade']}>
         <Path d="M-2 66 13 45h34l15 21h-6v34H4V66Z" />
         <Path d="M64 58 80 48l7-15h14l7 15 16 10h-8v42H72V58Z" />

@@ -12,7 +12,12 @@ interface BrandPageProps extends ScrollLayoutProps {
 }
 
 /** A page that starts with the yellow header and its skyline. */
-export function BrandPage({ header, hasOverlap = true, footer, children }: BrandPageProps): ReactElement {
+export function BrandPage({
+  header,
+  hasOverlap = true,
+  footer,
+  children,
+}: BrandPageProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background">
@@ -25,7 +30,9 @@ export function BrandPage({ header, hasOverlap = true, footer, children }: Brand
           </View>
           <View className={`px-5 pt-3 ${hasOverlap ? 'pb-28' : ''}`}>{header}</View>
         </View>
-        <View className={`grow gap-3.5 px-5 pb-3 ${hasOverlap ? '-mt-16' : 'mt-6'}`}>{children}</View>
+        <View className={`grow gap-3.5 px-5 pb-3 ${hasOverlap ? '-mt-16' : 'mt-6'}`}>
+          {children}
+        </View>
       </ScrollLayout>
     </View>
   );

@@ -11,11 +11,17 @@ interface FormPageProps extends Omit<PageProps, 'footer'> {
   submitLabel?: string;
   onSubmit: () => void;
   /** The request that `onSubmit` starts. */
-  mutation: { isPending: boolean; isSuccess: boolean; error: Error | null };
+  mutation: { isPending: boolean; error: Error | null };
   hasChanges: boolean;
 }
 
-export function FormPage({ submitLabel, onSubmit, mutation, hasChanges, ...pageProps }: FormPageProps): ReactElement {
+export function FormPage({
+  submitLabel,
+  onSubmit,
+  mutation,
+  hasChanges,
+  ...pageProps
+}: FormPageProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -24,11 +30,15 @@ export function FormPage({ submitLabel, onSubmit, mutation, hasChanges, ...pageP
         footer={
           <>
             <ErrorNotice error={mutation.error} />
-            <Button label={submitLabel ?? t('common.save')} isLoading={mutation.isPending} onPress={onSubmit} />
+            <Button
+              label={submitLabel ?? t('common.save')}
+              isLoading={mutation.isPending}
+              onPress={onSubmit}
+            />
           </>
         }
       />
-      <DiscardChangesSheet hasChanges={hasChanges && !mutation.isSuccess} />
+      <DiscardChangesSheet hasChanges={hasChanges} />
     </>
   );
 }

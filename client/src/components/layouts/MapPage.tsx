@@ -48,7 +48,11 @@ export function MapPage({ map, header, overlay, children, footer }: MapPageProps
           style={{ ...SHADOWS.panel, paddingBottom }}
           onLayout={handlePanelLayout}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} persistentScrollbar>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            persistentScrollbar
+          >
             <View className="gap-3 px-5 pt-1">{children}</View>
           </ScrollView>
           {footer && <View className="gap-2.5 px-5 pt-3">{footer}</View>}
@@ -59,7 +63,9 @@ export function MapPage({ map, header, overlay, children, footer }: MapPageProps
 }
 
 /** Recentres the map. It belongs in the `overlay` of a `MapPage`. */
-export function MapButton(props: Pick<IconButtonProps, 'accessibilityLabel' | 'onPress'>): ReactElement {
+export function MapButton(
+  props: Pick<IconButtonProps, 'accessibilityLabel' | 'onPress'>,
+): ReactElement {
   return (
     <View className="absolute bottom-7 right-4">
       <IconButton icon="crosshairs-gps" variant="floating" {...props} />

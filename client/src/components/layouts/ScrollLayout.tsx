@@ -31,7 +31,11 @@ export function ScrollLayout({ footer, children }: ScrollLayoutProps): ReactElem
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: keyboardOverlap }}>
-          <View className="gap-2.5 bg-background px-5 pt-3" style={{ paddingBottom }} onLayout={handleFooterLayout}>
+          <View
+            className="gap-2.5 bg-background px-5 pt-3"
+            style={{ paddingBottom }}
+            onLayout={handleFooterLayout}
+          >
             {footer}
           </View>
         </KeyboardStickyView>

@@ -16,7 +16,12 @@ interface SearchPageProps {
 }
 
 /** Covers its screen with a search field and its results. Android's back button closes it. */
-export function SearchPage({ placeholder, suggestions, renderResults, onClose }: SearchPageProps): ReactElement {
+export function SearchPage({
+  placeholder,
+  suggestions,
+  renderResults,
+  onClose,
+}: SearchPageProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const [text, setText] = useState('');
@@ -32,11 +37,17 @@ export function SearchPage({ placeholder, suggestions, renderResults, onClose }:
   return (
     <View className="absolute inset-0 bg-background" style={{ paddingTop: top }}>
       <View className="flex-row gap-2.5 px-4 py-2">
-        <IconButton icon="arrow-left" accessibilityLabel={t('common.closeSearch')} onPress={onClose} />
+        <IconButton
+          icon="arrow-left"
+          accessibilityLabel={t('common.closeSearch')}
+          onPress={onClose}
+        />
         <SearchField placeholder={placeholder} value={text} onChangeText={setText} />
       </View>
       <ScrollLayout>
-        <View className="gap-4 px-4 py-2">{text.trim() === '' ? suggestions : renderResults(text)}</View>
+        <View className="gap-4 px-4 py-2">
+          {text.trim() === '' ? suggestions : renderResults(text)}
+        </View>
       </ScrollLayout>
     </View>
   );

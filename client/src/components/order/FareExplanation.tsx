@@ -37,7 +37,11 @@ function CalculationRows({ trip }: { trip: PricedTrip }): ReactElement {
       )}
       <Divider />
       <FareRow label={t('order.fare.tripFare')} amount={trip.tripFare} />
-      <FareRow label={t('order.fare.appFee')} hint={t('order.calculation.appFeeHint')} amount={trip.appFee} />
+      <FareRow
+        label={t('order.fare.appFee')}
+        hint={t('order.calculation.appFeeHint')}
+        amount={trip.appFee}
+      />
       {trip.rounding > 0 && (
         <FareRow
           label={t('order.fare.rounding')}
@@ -62,7 +66,11 @@ export function FareExplanation({ trip }: { trip: PricedTrip }): ReactElement {
 
   return (
     <View>
-      <TextLink icon="information-outline" label={t('order.calculation.title')} onPress={() => setIsOpen(true)} />
+      <TextLink
+        icon="information-outline"
+        label={t('order.calculation.title')}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isVisible={isOpen} onClose={closeSheet}>
         <Text variant="title" role="heading">
           {t('order.calculation.title')}
@@ -75,7 +83,10 @@ export function FareExplanation({ trip }: { trip: PricedTrip }): ReactElement {
           />
         </View>
         <CalculationRows trip={trip} />
-        <View accessible className="flex-row items-center justify-between rounded-[20px] bg-ink px-5 py-3">
+        <View
+          accessible
+          className="flex-row items-center justify-between rounded-[20px] bg-ink px-5 py-3"
+        >
           <Text variant="label" color="white">
             {t('order.fare.total')}
           </Text>

@@ -37,7 +37,10 @@ export function FareRows({ trip }: { trip: PricedTrip }): ReactElement {
   const { formatDistance } = useFormatters();
   return (
     <View role="list" className="gap-1">
-      <FareRow label={`${t('order.fare.tripFare')} · ${formatDistance(trip.routeMeters)}`} amount={trip.tripFare} />
+      <FareRow
+        label={`${t('order.fare.tripFare')} · ${formatDistance(trip.routeMeters)}`}
+        amount={trip.tripFare}
+      />
       <FareRow label={t('order.fare.appFee')} amount={trip.appFee} />
       {trip.rounding > 0 && <FareRow label={t('order.fare.rounding')} amount={trip.rounding} />}
     </View>

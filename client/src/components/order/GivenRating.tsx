@@ -11,9 +11,19 @@ export function GivenRating({ rating }: { rating: Rating }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="items-center gap-1">
-      <View accessible role="img" aria-label={t('order.stars', { count: rating.stars })} className="flex-row">
+      <View
+        accessible
+        role="img"
+        aria-label={t('order.stars', { count: rating.stars })}
+        className="flex-row"
+      >
         {STAR_VALUES.map((value) => (
-          <Icon key={value} name={value <= rating.stars ? 'star' : 'star-outline'} size={30} color="brand-shade" />
+          <Icon
+            key={value}
+            name={value <= rating.stars ? 'star' : 'star-outline'}
+            size={30}
+            color="brand-shade"
+          />
         ))}
       </View>
       {rating.comment !== '' && (

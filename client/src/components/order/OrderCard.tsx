@@ -21,7 +21,8 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
   const { formatDistance, formatRupiah, formatTime } = useFormatters();
   const title = useOrderTitle(order);
   const isActive = isOrderActive(order);
-  const openOrder = (): void => navigation.navigate(isActive ? 'Trip' : 'OrderDetail', { orderId: order.id });
+  const openOrder = (): void =>
+    navigation.navigate(isActive ? 'Trip' : 'OrderDetail', { orderId: order.id });
   const bookAgain = (): void => navigation.navigate('Booking', createRepeatTrip(order));
   const activeLabel = order.status === 'awaiting_payment' ? t('order.pay') : t('order.track');
 
@@ -43,7 +44,10 @@ export function OrderCard({ order }: { order: Order }): ReactElement {
       />
       <View className="-mt-2 flex-row items-center justify-between gap-2">
         <StatusBadge order={order} />
-        <Touchable onPress={isActive ? openOrder : bookAgain} className="-mr-1.5 min-h-12 flex-row items-center gap-1 pl-1">
+        <Touchable
+          onPress={isActive ? openOrder : bookAgain}
+          className="-mr-1.5 min-h-12 flex-row items-center gap-1 pl-1"
+        >
           <Text variant="captionBold">{isActive ? activeLabel : t('order.bookAgain')}</Text>
           <Icon name="chevron-right" color="subtle" />
         </Touchable>

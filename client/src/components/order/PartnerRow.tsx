@@ -22,13 +22,22 @@ export function PartnerRow({ partner }: { partner: Partner }): ReactElement {
         </Text>
         <View className="flex-row items-center gap-0.5">
           <Icon name="star" size={16} color="brand-shade" />
-          <Text variant="caption" color="muted" className="shrink" aria-label={rating && t('order.partnerRating', { rating })}>
+          <Text
+            variant="caption"
+            color="muted"
+            className="shrink"
+            aria-label={rating && t('order.partnerRating', { rating })}
+          >
             {rating ?? t('order.newPartner')}
           </Text>
         </View>
       </View>
       <View className="rounded-[10px] border-2 border-ink px-2 py-1.5">
-        <Text variant="heading" maxFontSizeMultiplier={1.15} aria-label={t('order.plate', { plate: partner.plate })}>
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={1.15}
+          aria-label={t('order.plate', { plate: partner.plate })}
+        >
           {partner.plate}
         </Text>
       </View>

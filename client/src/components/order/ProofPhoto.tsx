@@ -10,7 +10,10 @@ import { Section } from '../Section';
 export function ProofPhoto({ path }: { path: string }): ReactElement {
   const { t } = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
-  const source = useMemo(() => ({ uri: buildApiUrl(path), headers: getAuthorizationHeaders() }), [path]);
+  const source = useMemo(
+    () => ({ uri: buildApiUrl(path), headers: getAuthorizationHeaders() }),
+    [path],
+  );
 
   return (
     <Section title={t('order.proofPhoto')}>

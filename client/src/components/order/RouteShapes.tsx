@@ -8,13 +8,20 @@ import { useAdapters } from '../../context/AdaptersContext';
 const MIN_LINK_METERS = 5;
 
 interface RouteShapesProps {
-  pickup: Coordinates;
+  /** Omitted once the trip has left it. */
+  pickup?: Coordinates;
   dropoff: Coordinates;
   /** The road route. Empty while there is none: no straight line stands in for it. */
   path: Coordinates[];
 }
 
-function RoadLink({ pin, roadPoint }: { pin: Coordinates; roadPoint?: Coordinates }): ReactElement | null {
+function RoadLink({
+  pin,
+  roadPoint,
+}: {
+  pin: Coordinates;
+  roadPoint?: Coordinates;
+}): ReactElement | null {
   const { MapLine } = useAdapters().map;
   if (!roadPoint || measureDistanceMeters(pin, roadPoint) < MIN_LINK_METERS) return null;
   return <MapLine kind="link" path={[pin, roadPoint]} />;
@@ -26,9 +33,11 @@ export function RouteShapes({ pickup, dropoff, path }: RouteShapesProps): ReactE
   return (
     <>
       {path.length > 0 && <MapLine kind="route" path={path} />}
-      <RoadLink pin={pickup} roadPoint={path[0]} />
+      {pickup && <RoadLink pin={pickup} roadPoint={path[0]} />}
       <RoadLink pin={dropoff} roadPoint={path.at(-1)} />
-      <MapMarker kind="pickup" position={pickup} accessibilityLabel={t('order.points.pickup')} />
+      {pickup && (
+        <MapMarker kind="pickup" position={pickup} accessibilityLabel={t('order.points.pickup')} />
+      )}
       <MapMarker kind="dropoff" position={dropoff} accessibilityLabel={t('order.points.dropoff')} />
     </>
   );

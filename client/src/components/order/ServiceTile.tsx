@@ -16,5 +16,11 @@ interface ServiceTileProps extends Pick<IconTileProps, 'size'> {
 }
 
 export function ServiceTile({ serviceGroup, size }: ServiceTileProps): ReactElement {
-  return <IconTile icon={SERVICE_ICONS[serviceGroup]} backgroundColor={SERVICE_TINTS[serviceGroup]} size={size} />;
+  return (
+    <IconTile
+      icon={SERVICE_ICONS[serviceGroup]}
+      backgroundColor={SERVICE_TINTS[serviceGroup]}
+      size={size}
+    />
+  );
 }

@@ -42,13 +42,21 @@ export function TripPointRow({ point, place, onPress }: TripPointRowProps): Reac
 
   if (!onPress) {
     return (
-      <View accessible aria-label={`${t(`order.points.${point}`)}: ${description}`} className={ROW_CLASS}>
+      <View
+        accessible
+        aria-label={`${t(`order.points.${point}`)}: ${description}`}
+        className={ROW_CLASS}
+      >
         {content}
       </View>
     );
   }
   return (
-    <Touchable aria-label={`${t(`order.changePoint.${point}`)}: ${description}`} onPress={onPress} className={ROW_CLASS}>
+    <Touchable
+      aria-label={`${t(`order.changePoint.${point}`)}: ${description}`}
+      onPress={onPress}
+      className={ROW_CLASS}
+    >
       {content}
       <Icon name="chevron-right" color="subtle" />
     </Touchable>

@@ -1,1 +1,36 @@
-export const booking = {};
+export const booking = {
+  calculating: 'Calculating your fare',
+  locked: 'Locked {{time}}',
+  payMethod: 'Payment method',
+  onlyPayMethod: 'The only option in this area',
+  book: { ride: 'Book ride', delivery: 'Book delivery', school: 'Book school trip' },
+  sameTotal: 'We checked your fare again. It is the same.',
+  changedTotal: 'Fare changed from {{previousTotal}} to {{total}}',
+  changedTotalReason: 'The 10-minute lock ended, so we calculated it again.',
+  acceptTotal: 'Accept new fare',
+  movePin: 'Move the pin',
+  failures: {
+    routing: 'Your fare comes from the real road route, so we need one before you book.',
+    offline: "We'll calculate your fare as soon as you're back online.",
+    outsideArea: {
+      pickup: 'Your pickup is outside our service area.',
+      dropoff: 'Your destination is outside our service area.',
+    },
+    noRoad: {
+      pickup: 'Your pickup is over {{distance}} from a road that a motorcycle can use.',
+      dropoff: 'Your destination is over {{distance}} from a road that a motorcycle can use.',
+    },
+    tooLong: 'The route is {{distance}}. Trips from this area can be up to {{limit}}.',
+    tooShort: 'Pickup and destination are almost the same spot.',
+  },
+  delivery: {
+    add: 'Add delivery details',
+    addHint: 'The item and who receives it',
+    title: 'What are you sending?',
+    recipientName: 'Recipient name',
+    recipientPhone: 'Recipient phone',
+    note: 'Item note',
+    notePlaceholder: 'e.g. cake, keep it level',
+    save: 'Save details',
+  },
+};

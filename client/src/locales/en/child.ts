@@ -1,1 +1,25 @@
-export const child = {};
+export const child = {
+  listTitle: 'Children',
+  add: 'Add a child',
+  edit: 'Edit child',
+  emptyTitle: 'No children yet',
+  introduction: 'Register your child once, then book school trips from Home in two taps.',
+  nickname: 'Nickname',
+  grade: 'Class',
+  gradePlaceholder: 'e.g. 4B',
+  gradeValue: 'Class {{grade}}',
+  studentId: 'Student ID',
+  studentIdPlaceholder: 'NIS or NISN',
+  chooseSchool: 'Choose a school',
+  schoolRequired: 'Choose the school from the list',
+  searchSchool: 'Search for a school',
+  searchTitle: 'Which school?',
+  searchMessage: 'Type its name. Short forms such as "SDN 4" work too.',
+  noSchoolsTitle: 'No schools found',
+  noSchoolsMessage: "Try fewer words. If it's still missing, tell us under Send feedback.",
+  depart: 'Depart',
+  return: 'Return',
+  chatWithSchool: "Chat with {{name}}'s school",
+  deleteMessage:
+    'Their details and the chat with their school will be erased. Past orders stay in Activity.',
+};

@@ -1,1 +1,11 @@
-export const completion = {};
+export const completion = {
+  arrived: "You've arrived",
+  delivered: 'Delivered',
+  childArrived: '{{name}} has arrived',
+  cashDue: 'Pay {{name}} exactly {{amount}}. Nothing extra.',
+  question: 'How did {{name}} do?',
+  comment: 'Comment',
+  commentPlaceholder: 'What went well, or could be better?',
+  sendRating: 'Send rating',
+  rated: 'Thanks for your rating',
+};

@@ -1,1 +1,25 @@
-export const picker = {};
+export const picker = {
+  pickup: { title: 'Set pickup', pin: 'Pick up here', confirm: 'Confirm pickup' },
+  dropoff: { title: 'Set destination', pin: 'Drop off here', confirm: 'Confirm destination' },
+  address: { title: 'Pin the address', pin: 'Right here', confirm: 'Continue' },
+  mapLabel: 'Map. Move it to position the pin.',
+  searchPlaceholder: 'Search a place or street',
+  unset: 'Search, or move the map to set the pin',
+  noteLabel: 'Landmark for your partner',
+  notePlaceholder: 'e.g. green gate, next to the mosque',
+  outsideArea: 'Move the pin into our service area, or search for another place.',
+  useMyLocation: 'Use my location',
+  positionUnknown: "GPS hasn't found you yet. Try again, or move the pin.",
+  chooseOnMap: 'Choose on the map',
+  nearby: 'Nearby',
+  noResultsTitle: 'No places found',
+  noResultsMessage: 'Try a street or a well-known place nearby, then move the pin.',
+  save: {
+    title: 'Save address',
+    nameLabel: 'Address name',
+    namePlaceholder: "e.g. Grandma's house",
+    home: 'Home',
+    office: 'Office',
+    saved: 'Address saved',
+  },
+};

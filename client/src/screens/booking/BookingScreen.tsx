@@ -26,7 +26,10 @@ import { useLockedQuote } from './useLockedQuote';
 
 const TRIP_POINTS: TripPoint[] = ['pickup', 'dropoff'];
 /** The end of a school trip that is the school, and so cannot be changed. */
-const SCHOOL_POINTS: Partial<Record<Service, TripPoint>> = { school_depart: 'dropoff', school_return: 'pickup' };
+const SCHOOL_POINTS: Partial<Record<Service, TripPoint>> = {
+  school_depart: 'dropoff',
+  school_return: 'pickup',
+};
 
 function isQuoteUnusable(error: Error | null): boolean {
   return hasErrorCode(error, 'quote_expired', 'quote_not_found');
@@ -38,7 +41,11 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>): Re
   const { t } = useTranslation();
   const { formatRupiah } = useFormatters();
   const isOnline = useIsOnline();
-  const { query, previousTotal, hasTotalChanged, acceptTotal, recalculateQuote } = useLockedQuote({ service, pickup, dropoff });
+  const { query, previousTotal, hasTotalChanged, acceptTotal, recalculateQuote } = useLockedQuote({
+    service,
+    pickup,
+    dropoff,
+  });
   const quote = query.data;
   const { path, camera } = useRouteView(pickup, dropoff, quote?.routePolyline);
   const orderCreation = useCreateOrder();
@@ -46,7 +53,9 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>): Re
   const [preferredMethod, setPreferredMethod] = useState<PayMethod>('qris');
   const payMethod = quote?.payMethods.includes(preferredMethod) ? preferredMethod : 'qris';
 
-  function changePoint(point: TripPoint = service === 'school_depart' ? 'pickup' : 'dropoff'): void {
+  function changePoint(
+    point: TripPoint = service === 'school_depart' ? 'pickup' : 'dropoff',
+  ): void {
     orderCreation.reset();
     navigation.navigate('ChangePoint', { trip, point });
   }
@@ -69,7 +78,10 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>): Re
   function renderFare(): ReactElement {
     if (quote) return <FareCard quote={quote} />;
     if (query.isPaused) return <QuoteOffline />;
-    if (query.error) return <QuoteFailure error={query.error} onRetry={query.refetch} onChangePoint={changePoint} />;
+    if (query.error)
+      return (
+        <QuoteFailure error={query.error} onRetry={query.refetch} onChangePoint={changePoint} />
+      );
     return <FareCardSkeleton />;
   }
 
@@ -88,11 +100,23 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>): Re
       }
       footer={
         <>
-          {quote && previousTotal !== undefined && <RecalculationNotice previousTotal={previousTotal} total={quote.total} />}
+          {quote && previousTotal !== undefined && (
+            <RecalculationNotice previousTotal={previousTotal} total={quote.total} />
+          )}
           {!isQuoteUnusable(orderCreation.error) && <ErrorNotice error={orderCreation.error} />}
-          {quote && !hasTotalChanged && <PayMethodChoice payMethods={quote.payMethods} selectedMethod={payMethod} onSelect={setPreferredMethod} />}
+          {quote && !hasTotalChanged && (
+            <PayMethodChoice
+              payMethods={quote.payMethods}
+              selectedMethod={payMethod}
+              onSelect={setPreferredMethod}
+            />
+          )}
           <Button
-            label={hasTotalChanged ? t('booking.acceptTotal') : t(`booking.book.${getServiceGroup(service)}`)}
+            label={
+              hasTotalChanged
+                ? t('booking.acceptTotal')
+                : t(`booking.book.${getServiceGroup(service)}`)
+            }
             variant={hasTotalChanged ? 'brand' : 'primary'}
             detail={quote && formatRupiah(quote.total)}
             isDisabled={!quote || !isOnline}
@@ -108,7 +132,11 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>): Re
             key={point}
             point={point}
             place={trip[point]}
-            onPress={point === SCHOOL_POINTS[service] || orderCreation.isPending ? undefined : () => changePoint(point)}
+            onPress={
+              point === SCHOOL_POINTS[service] || orderCreation.isPending
+                ? undefined
+                : () => changePoint(point)
+            }
           />
         ))}
       </View>

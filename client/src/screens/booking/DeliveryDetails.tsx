@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { deliveryItemSchema, itemTypeSchema, MAX_TEXT_LENGTH, type DeliveryItem } from '@jekpas/contracts';
+import {
+  deliveryItemSchema,
+  itemTypeSchema,
+  MAX_TEXT_LENGTH,
+  type DeliveryItem,
+} from '@jekpas/contracts';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +22,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { ITEM_TYPE_ICONS } from '../../constants/icons';
 
-const EMPTY_ITEM: DeliveryItem = { type: 'package', recipientName: '', recipientPhone: '', note: '' };
+const EMPTY_ITEM: DeliveryItem = {
+  type: 'package',
+  recipientName: '',
+  recipientPhone: '',
+  note: '',
+};
 
 interface DeliveryDetailsProps {
   item?: DeliveryItem;
@@ -27,13 +37,21 @@ interface DeliveryDetailsProps {
 }
 
 /** A row that summarizes the item and its recipient, and the sheet that edits them. */
-export function DeliveryDetails({ item, isEditing, onEditingChange, onItemChange }: DeliveryDetailsProps): ReactElement {
+export function DeliveryDetails({
+  item,
+  isEditing,
+  onEditingChange,
+  onItemChange,
+}: DeliveryDetailsProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit, formState, setFocus } = useForm({
     resolver: zodResolver(deliveryItemSchema),
     defaultValues: item ?? EMPTY_ITEM,
   });
-  const { value: selectedType, onChange: selectType } = useController({ control, name: 'type' }).field;
+  const { value: selectedType, onChange: selectType } = useController({
+    control,
+    name: 'type',
+  }).field;
 
   const saveItem = handleSubmit((validItem) => {
     onItemChange(validItem);

@@ -28,7 +28,12 @@ export function FareCard({ quote }: { quote: Quote }): ReactElement {
             {formatRupiah(quote.total)}
           </Text>
         </View>
-        <CountdownBadge tone="success" icon="lock" deadline={quote.expiresAt} formatLabel={(time) => t('booking.locked', { time })} />
+        <CountdownBadge
+          tone="success"
+          icon="lock"
+          deadline={quote.expiresAt}
+          formatLabel={(time) => t('booking.locked', { time })}
+        />
       </View>
       <DashedDivider />
       <FareRows trip={quote} />

@@ -15,7 +15,11 @@ interface PayMethodChoiceProps {
   onSelect: (payMethod: PayMethod) => void;
 }
 
-export function PayMethodChoice({ payMethods, selectedMethod, onSelect }: PayMethodChoiceProps): ReactElement {
+export function PayMethodChoice({
+  payMethods,
+  selectedMethod,
+  onSelect,
+}: PayMethodChoiceProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('booking.payMethod')} className="flex-row gap-3">

@@ -60,12 +60,18 @@ export function QuoteFailure({ error, onRetry, onChangePoint }: QuoteFailureProp
   const { point, routeMeters = 0, maxMeters = 0 } = getErrorDetails(error);
 
   function describePointError(): string | undefined {
-    if (point && hasErrorCode(error, 'outside_service_area')) return t(`booking.failures.outsideArea.${point}`);
+    if (point && hasErrorCode(error, 'outside_service_area'))
+      return t(`booking.failures.outsideArea.${point}`);
     if (point && hasErrorCode(error, 'no_road_nearby')) {
-      return t(`booking.failures.noRoad.${point}`, { distance: formatDistance(MAX_ROAD_SNAP_METERS) });
+      return t(`booking.failures.noRoad.${point}`, {
+        distance: formatDistance(MAX_ROAD_SNAP_METERS),
+      });
     }
     if (hasErrorCode(error, 'route_too_long')) {
-      return t('booking.failures.tooLong', { distance: formatDistance(routeMeters), limit: formatDistance(maxMeters) });
+      return t('booking.failures.tooLong', {
+        distance: formatDistance(routeMeters),
+        limit: formatDistance(maxMeters),
+      });
     }
     return hasErrorCode(error, 'route_too_short') ? t('booking.failures.tooShort') : undefined;
   }
@@ -86,7 +92,9 @@ export function QuoteFailure({ error, onRetry, onChangePoint }: QuoteFailureProp
     <FailureCard
       icon="map-marker-remove-variant"
       title={t('errors.routing_failed')}
-      message={hasErrorCode(error, 'routing_failed') ? t('booking.failures.routing') : describeError(error)}
+      message={
+        hasErrorCode(error, 'routing_failed') ? t('booking.failures.routing') : describeError(error)
+      }
       action={{ label: t('common.tryAgain'), icon: 'refresh', onPress: onRetry }}
     />
   );

@@ -11,9 +11,14 @@ import { joinDetails } from '../../utils/formatters';
 export function RouteSummary({ route }: { route: Route }): ReactElement {
   const { formatDistance, formatDuration } = useFormatters();
   return (
-    <View className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-white px-3.5" style={SHADOWS.floating}>
+    <View
+      className="min-h-10 flex-row items-center gap-1.5 rounded-full bg-white px-3.5"
+      style={SHADOWS.floating}
+    >
       <Icon name="moped" size={20} />
-      <Text variant="label">{joinDetails(formatDistance(route.routeMeters), formatDuration(route.durationSeconds))}</Text>
+      <Text variant="label">
+        {joinDetails(formatDistance(route.routeMeters), formatDuration(route.durationSeconds))}
+      </Text>
     </View>
   );
 }

@@ -34,7 +34,12 @@ export function useLockedQuote(input: QuoteInput): LockedQuote {
 
   function recalculateQuote(): void {
     if (!quote) return;
-    setExpiredQuote({ id: quote.id, inputHash, total: previousTotal ?? quote.total, isChangeAccepted: false });
+    setExpiredQuote({
+      id: quote.id,
+      inputHash,
+      total: previousTotal ?? quote.total,
+      isChangeAccepted: false,
+    });
   }
 
   // Set during rendering, so that an expired quote is never drawn.

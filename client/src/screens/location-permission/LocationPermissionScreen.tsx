@@ -29,8 +29,17 @@ export function LocationPermissionScreen(): ReactElement {
       <ScrollLayout
         footer={
           <>
-            <Button label={t('location.allow')} icon="map-marker" onPress={() => enableLocation().finally(completeOnboarding)} />
-            <Button label={t('location.skip')} variant="secondary" size="medium" onPress={completeOnboarding} />
+            <Button
+              label={t('location.allow')}
+              icon="map-marker"
+              onPress={() => enableLocation().finally(completeOnboarding)}
+            />
+            <Button
+              label={t('location.skip')}
+              variant="secondary"
+              size="medium"
+              onPress={completeOnboarding}
+            />
           </>
         }
       >

@@ -18,11 +18,17 @@ interface CenterPinProps {
 /** Its tip rests on the centre of its parent. */
 export function CenterPin({ label, color, isLifted }: CenterPinProps): ReactElement {
   const liftStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(isLifted ? -LIFT_HEIGHT : 0, { duration: LIFT_DURATION_MS }) }],
+    transform: [
+      { translateY: withTiming(isLifted ? -LIFT_HEIGHT : 0, { duration: LIFT_DURATION_MS }) },
+    ],
   }));
 
   return (
-    <View aria-hidden className="absolute inset-x-0 bottom-1/2 items-center" style={{ pointerEvents: 'none' }}>
+    <View
+      aria-hidden
+      className="absolute inset-x-0 bottom-1/2 items-center"
+      style={{ pointerEvents: 'none' }}
+    >
       <View className="absolute -bottom-[3px] h-1.5 w-3.5 rounded-full bg-ink/30" />
       <Animated.View style={liftStyle}>
         <View className="items-center gap-1">
@@ -34,7 +40,12 @@ export function CenterPin({ label, color, isLifted }: CenterPinProps): ReactElem
             </View>
           )}
           <Svg width={34} height={46} viewBox="0 0 34 46">
-            <Path d="M17 45C11 36 1 28 1 17a16 16 0 0 1 32 0c0 11-10 19-16 28Z" fill={COLORS[color]} stroke={COLORS.white} strokeWidth={2} />
+            <Path
+              d="M17 45C11 36 1 28 1 17a16 16 0 0 1 32 0c0 11-10 19-16 28Z"
+              fill={COLORS[color]}
+              stroke={COLORS.white}
+              strokeWidth={2}
+            />
             <Circle cx={17} cy={17} r={6} fill={COLORS.white} />
           </Svg>
         </View>

@@ -7,7 +7,11 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 
-export function LocateButton({ onLocate }: { onLocate: (position: Coordinates) => void }): ReactElement {
+export function LocateButton({
+  onLocate,
+}: {
+  onLocate: (position: Coordinates) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { location } = useAdapters();
   const showToast = useShowToast();
@@ -20,5 +24,10 @@ export function LocateButton({ onLocate }: { onLocate: (position: Coordinates) =
     else showToast(t('picker.positionUnknown'), 'error');
   }
 
-  return <MapButton accessibilityLabel={t('picker.useMyLocation')} onPress={status === 'granted' ? locateDevice : enableLocation} />;
+  return (
+    <MapButton
+      accessibilityLabel={t('picker.useMyLocation')}
+      onPress={status === 'granted' ? locateDevice : enableLocation}
+    />
+  );
 }

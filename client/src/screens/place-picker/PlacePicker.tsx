@@ -15,6 +15,7 @@ import { LocationBanner } from '../../components/LocationBanner';
 import { Notice } from '../../components/Notice';
 import { PlaceSearchButton } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { useShowToast } from '../../context/ToastContext';
 import { AddressChips } from './AddressChips';
 import { CenterPin } from './CenterPin';
 import { LocateButton } from './LocateButton';
@@ -34,8 +35,15 @@ interface PlacePickerProps {
   onConfirm: (place: Place) => void;
 }
 
-export function PlacePicker({ purpose, initialPlace, startsWithSearch = false, action, onConfirm }: PlacePickerProps): ReactElement {
+export function PlacePicker({
+  purpose,
+  initialPlace,
+  startsWithSearch = false,
+  action,
+  onConfirm,
+}: PlacePickerProps): ReactElement {
   const { t } = useTranslation();
+  const showToast = useShowToast();
   const point = purpose === 'dropoff' ? 'dropoff' : 'pickup';
   const pin = usePin(initialPlace, purpose !== 'dropoff');
   const [isSearching, setIsSearching] = useState(startsWithSearch);
@@ -87,21 +95,40 @@ export function PlacePicker({ purpose, initialPlace, startsWithSearch = false, a
           overlay={
             <>
               {purpose !== 'address' && <AddressChips onSelect={selectPlace} />}
-              <CenterPin label={t(`picker.${purpose}.pin`)} color={point} isLifted={pin.status === 'moving'} />
+              <CenterPin
+                label={t(`picker.${purpose}.pin`)}
+                color={point}
+                isLifted={pin.status === 'moving'}
+              />
               <LocateButton onLocate={(position) => pin.moveToPlace({ ...position, label: '' })} />
             </>
           }
-          footer={<Button label={t(`picker.${purpose}.confirm`)} isDisabled={pin.status !== 'ready'} onPress={() => submitPlace(onConfirm)} />}
+          footer={
+            <Button
+              label={t(`picker.${purpose}.confirm`)}
+              isDisabled={pin.status !== 'ready'}
+              onPress={() => submitPlace(onConfirm)}
+            />
+          }
         >
           <View className="gap-1.5">
             <Text variant="title" role="heading">
               {t(`picker.${purpose}.title`)}
             </Text>
-            <PinSummary pin={pin} point={point} action={purpose === 'address' ? action : saveButton} />
+            <PinSummary
+              pin={pin}
+              point={point}
+              action={purpose === 'address' ? action : saveButton}
+            />
           </View>
           {pin.status === 'unset' && purpose === 'pickup' && <LocationBanner />}
           {pin.status === 'outsideArea' ? (
-            <Notice tone="danger" icon="map-marker-off" title={t('errors.outside_service_area')} message={t('picker.outsideArea')} />
+            <Notice
+              tone="danger"
+              icon="map-marker-off"
+              title={t('errors.outside_service_area')}
+              message={t('picker.outsideArea')}
+            />
           ) : (
             <FormField
               control={control}
@@ -115,9 +142,18 @@ export function PlacePicker({ purpose, initialPlace, startsWithSearch = false, a
         </MapPage>
       </View>
       {isSearching && (
-        <PlaceSearch position={pin.position} nearbyPlaces={pin.nearbyPlaces} onSelect={selectPlace} onClose={() => setIsSearching(false)} />
+        <PlaceSearch
+          position={pin.position}
+          nearbyPlaces={pin.nearbyPlaces}
+          onSelect={selectPlace}
+          onClose={() => setIsSearching(false)}
+        />
       )}
-      <SaveAddressSheet place={placeToSave} onClose={() => setPlaceToSave(null)} />
+      <SaveAddressSheet
+        place={placeToSave}
+        onClose={() => setPlaceToSave(null)}
+        onSaved={showToast}
+      />
       <DiscardChangesSheet hasChanges={hasTypedNote} />
     </View>
   );

@@ -27,7 +27,10 @@ export function convertToPlace({ lat, lng, label, nearbyName }: MapPlace): Place
   return { lat, lng, label, nearbyName: nearbyName ?? undefined, landmarkNote: '' };
 }
 
-function PlaceList({ places, onSelect }: { places: MapPlace[] } & Pick<PlaceSearchProps, 'onSelect'>): ReactElement {
+function PlaceList({
+  places,
+  onSelect,
+}: { places: MapPlace[] } & Pick<PlaceSearchProps, 'onSelect'>): ReactElement {
   const { formatDistance } = useFormatters();
   return (
     <ListCard>
@@ -51,7 +54,12 @@ function PlaceList({ places, onSelect }: { places: MapPlace[] } & Pick<PlaceSear
   );
 }
 
-function SearchResults({ text, position, onSelect, onClose }: PlaceSearchProps & { text: string }): ReactElement {
+function SearchResults({
+  text,
+  position,
+  onSelect,
+  onClose,
+}: PlaceSearchProps & { text: string }): ReactElement {
   const { t } = useTranslation();
   const search = usePlaceSearch(text, position);
   return (
@@ -78,13 +86,21 @@ function Suggestions({ nearbyPlaces, onSelect, onClose }: PlaceSearchProps): Rea
   return (
     <>
       <ListCard>
-        <ListRow leading={<IconTile icon="map-marker-radius" backgroundColor="brand" />} title={t('picker.chooseOnMap')} onPress={onClose} />
+        <ListRow
+          leading={<IconTile icon="map-marker-radius" backgroundColor="brand" />}
+          title={t('picker.chooseOnMap')}
+          onPress={onClose}
+        />
       </ListCard>
       {addresses.length > 0 && (
         <Section title={t('account.addresses.title')}>
           <ListCard>
             {addresses.map((address) => (
-              <AddressRow key={address.id} address={address} onPress={() => onSelect(address.place)} />
+              <AddressRow
+                key={address.id}
+                address={address}
+                onPress={() => onSelect(address.place)}
+              />
             ))}
           </ListCard>
         </Section>

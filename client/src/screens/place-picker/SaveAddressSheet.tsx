@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_TEXT_LENGTH, savedAddressInputSchema, type Place, type SavedAddress } from '@jekpas/contracts';
+import {
+  MAX_TEXT_LENGTH,
+  savedAddressInputSchema,
+  type Place,
+  type SavedAddress,
+} from '@jekpas/contracts';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +17,6 @@ import { FormField } from '../../components/FormField';
 import { ErrorNotice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useShowToast } from '../../context/ToastContext';
 import { getAddressIcon } from '../../utils/addresses';
 
 const formSchema = savedAddressInputSchema.pick({ name: true });
@@ -23,12 +27,17 @@ interface SaveAddressSheetProps {
   /** The address to replace. */
   address?: SavedAddress;
   onClose: () => void;
-  onSaved?: () => void;
+  /** Receives the confirmation to show. */
+  onSaved: (message: string) => void;
 }
 
-export function SaveAddressSheet({ place, address, onClose, onSaved }: SaveAddressSheetProps): ReactElement {
+export function SaveAddressSheet({
+  place,
+  address,
+  onClose,
+  onSaved,
+}: SaveAddressSheetProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useShowToast();
   const saving = useSaveAddress();
   const { control, handleSubmit, setValue, reset } = useForm({
     resolver: zodResolver(formSchema),
@@ -38,12 +47,12 @@ export function SaveAddressSheet({ place, address, onClose, onSaved }: SaveAddre
   function handleSaved(): void {
     reset();
     onClose();
-    showToast(t('picker.save.saved'));
-    onSaved?.();
+    onSaved(t('picker.save.saved'));
   }
 
   const saveAddress = handleSubmit(({ name }) => {
-    if (place) saving.mutate({ id: address?.id, input: { name, place } }, { onSuccess: handleSaved });
+    if (place)
+      saving.mutate({ id: address?.id, input: { name, place } }, { onSuccess: handleSaved });
   });
 
   return (
@@ -61,7 +70,12 @@ export function SaveAddressSheet({ place, address, onClose, onSaved }: SaveAddre
       />
       <View className="flex-row gap-2">
         {[t('picker.save.home'), t('picker.save.office')].map((name) => (
-          <Chip key={name} label={name} icon={getAddressIcon({ name })} onPress={() => setValue('name', name, { shouldValidate: true })} />
+          <Chip
+            key={name}
+            label={name}
+            icon={getAddressIcon({ name })}
+            onPress={() => setValue('name', name, { shouldValidate: true })}
+          />
         ))}
       </View>
       <ErrorNotice error={saving.error} />

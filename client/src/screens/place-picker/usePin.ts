@@ -1,4 +1,9 @@
-import { measureDistanceMeters, type Coordinates, type MapPlace, type Place } from '@jekpas/contracts';
+import {
+  measureDistanceMeters,
+  type Coordinates,
+  type MapPlace,
+  type Place,
+} from '@jekpas/contracts';
 import { useMemo, useState } from 'react';
 
 import type { MapCamera } from '../../adapters/map';
@@ -40,22 +45,29 @@ export function usePin(initialPlace: Place | undefined, defaultsToDevicePosition
   const [isMoving, setIsMoving] = useState(false);
 
   const center = cameraTarget ?? devicePosition ?? areaCenter;
-  const camera = useMemo<MapCamera>(() => (center ? { type: 'center', center } : { type: 'fit', points: [] }), [center]);
+  const camera = useMemo<MapCamera>(
+    () => (center ? { type: 'center', center } : { type: 'fit', points: [] }),
+    [center],
+  );
   const position = selection ?? center;
   const nearby = useNearbyPlaces(position);
   const nearbyPlaces = nearby.data?.items ?? [];
 
   function getStatus(): Pin['status'] {
     if (isMoving) return 'moving';
-    if (!selection && !(defaultsToDevicePosition && center && center !== areaCenter)) return 'unset';
+    if (!selection && !(defaultsToDevicePosition && center && center !== areaCenter))
+      return 'unset';
     if (nearby.isPending || nearby.isPlaceholderData) return 'loading';
     // If the request failed, the quote still checks the service area.
     return nearby.data?.isInServiceArea === false ? 'outsideArea' : 'ready';
   }
 
   function describePosition({ lat, lng }: Coordinates): PinnedPlace {
-    if (selection?.label) return { lat, lng, label: selection.label, nearbyName: selection.nearbyName };
-    const landmark = nearbyPlaces.find((place) => measureDistanceMeters(place, { lat, lng }) <= MAX_LANDMARK_METERS);
+    if (selection?.label)
+      return { lat, lng, label: selection.label, nearbyName: selection.nearbyName };
+    const landmark = nearbyPlaces.find(
+      (place) => measureDistanceMeters(place, { lat, lng }) <= MAX_LANDMARK_METERS,
+    );
     return { lat, lng, label: nearby.data?.streetName ?? '', nearbyName: landmark?.label };
   }
 
@@ -63,7 +75,10 @@ export function usePin(initialPlace: Place | undefined, defaultsToDevicePosition
   return {
     position,
     status,
-    place: position && (status === 'ready' || status === 'outsideArea') ? describePosition(position) : null,
+    place:
+      position && (status === 'ready' || status === 'outsideArea')
+        ? describePosition(position)
+        : null,
     nearbyPlaces,
     camera,
     moveToPlace(place) {

@@ -26,7 +26,10 @@ export function CodeInput({ hasError, isEditable, onComplete }: CodeInputProps):
   /** A paste or an SMS autofill puts several digits into one cell. */
   function distributeDigits(cellText: string): void {
     if (cellText.length <= 1) return;
-    const digits = cellText.length >= SIGN_IN_CODE_LENGTH ? cellText.slice(-SIGN_IN_CODE_LENGTH) : lastText.current;
+    const digits =
+      cellText.length >= SIGN_IN_CODE_LENGTH
+        ? cellText.slice(-SIGN_IN_CODE_LENGTH)
+        : lastText.current;
     inputRef.current?.setValue(digits.slice(0, SIGN_IN_CODE_LENGTH));
   }
 

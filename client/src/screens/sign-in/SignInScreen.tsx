@@ -18,11 +18,16 @@ import { SignInHeader } from './SignInHeader';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const codeRequest = useRequestCode();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(codeRequestSchema), defaultValues: { phone: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(codeRequestSchema),
+    defaultValues: { phone: '' },
+  });
   const lockEnd = getLockEnd(codeRequest.error);
 
   const requestCode = handleSubmit(({ phone }) =>
-    codeRequest.mutate(phone, { onSuccess: (resendAt) => navigation.navigate('VerifyCode', { phone, resendAt }) }),
+    codeRequest.mutate(phone, {
+      onSuccess: (resendAt) => navigation.navigate('VerifyCode', { phone, resendAt }),
+    }),
   );
 
   return (
@@ -32,7 +37,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       footer={
         <>
           {lockEnd ? <LockNotice lockEnd={lockEnd} /> : <ErrorNotice error={codeRequest.error} />}
-          <Button label={t('signIn.sendCode')} icon="message-text" isLoading={codeRequest.isPending} onPress={requestCode} />
+          <Button
+            label={t('signIn.sendCode')}
+            icon="message-text"
+            isLoading={codeRequest.isPending}
+            onPress={requestCode}
+          />
         </>
       }
     >

@@ -32,7 +32,10 @@ interface ResendButtonProps {
 function ResendButton({ resendAt, ...buttonProps }: ResendButtonProps): ReactElement {
   const { t } = useTranslation();
   const remainingSeconds = useRemainingSeconds(resendAt);
-  const label = remainingSeconds > 0 ? t('signIn.resendIn', { time: formatCountdown(remainingSeconds) }) : t('signIn.resend');
+  const label =
+    remainingSeconds > 0
+      ? t('signIn.resendIn', { time: formatCountdown(remainingSeconds) })
+      : t('signIn.resend');
   return <Button label={label} isDisabled={remainingSeconds > 0} {...buttonProps} />;
 }
 
@@ -52,7 +55,10 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
   const { attemptsLeft } = getErrorDetails(error);
 
   function verifyCode(code: string): void {
-    verification.mutate({ phone, code }, { onError: (cause) => isCodeRefused(cause) && clearInput() });
+    verification.mutate(
+      { phone, code },
+      { onError: (cause) => isCodeRefused(cause) && clearInput() },
+    );
   }
 
   function handleCodeResent(nextResendAt: Timestamp): void {
@@ -66,7 +72,9 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
     const { isPending, isError, variables } = verification;
     if (isPending || (isError && !isCodeRefused(verification.error))) {
       const label = isPending ? t('signIn.verifying') : t('common.tryAgain');
-      return <Button label={label} isLoading={isPending} onPress={() => verifyCode(variables.code)} />;
+      return (
+        <Button label={label} isLoading={isPending} onPress={() => verifyCode(variables.code)} />
+      );
     }
     return (
       <ResendButton
@@ -83,8 +91,19 @@ export function VerifyCodeScreen({ navigation, route }: ScreenProps<'VerifyCode'
         <Text color="muted">{t('signIn.codeSentTo')}</Text>
         <Text variant="headline">{formatPhone(phone)}</Text>
       </View>
-      <CodeInput key={inputKey} hasError={isCodeRefused(error)} isEditable={!isLocked} onComplete={verifyCode} />
-      {error && <FieldError message={attemptsLeft ? t('signIn.wrongCode', { count: attemptsLeft }) : describeError(error)} />}
+      <CodeInput
+        key={inputKey}
+        hasError={isCodeRefused(error)}
+        isEditable={!isLocked}
+        onComplete={verifyCode}
+      />
+      {error && (
+        <FieldError
+          message={
+            attemptsLeft ? t('signIn.wrongCode', { count: attemptsLeft }) : describeError(error)
+          }
+        />
+      )}
       {lockEnd ? <LockNotice lockEnd={lockEnd} /> : <ErrorNotice error={codeRequest.error} />}
       <Notice tone="warning" icon="shield-lock" message={t('signIn.codeWarning')} />
     </Page>
