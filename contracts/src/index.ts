@@ -10,6 +10,7 @@ export * from './order';
 export * from './phone';
 export * from './place';
 export * from './quote';
+export * from './sharedTrip';
 export * from './socket';
 export * from './sos';
 export * from './text';

@@ -43,3 +43,6 @@ for (const scale of SCALES) {
   await writeImage(`markers/dropoff${suffix}`, renderSvg(DROPOFF_MARKER_SVG, scale));
   await writeImage(`markers/partner${suffix}`, renderPartnerMarker(scale));
 }
+await renderPartnerMarker(3).toFile(
+  path.join(import.meta.dirname, '../../backend/public/assets/partner.png'),
+);

@@ -11,11 +11,33 @@ interface ApiTokenOwner {
   schoolId?: string;
 }
 
-/** Returns the new token and its id. Only the token's hash is stored. */
+export interface IssuedToken {
+  id: string;
+  token: string;
+}
+
+interface TokenSummary extends Pick<ApiTokenOwner, 'role' | 'label'> {
+  id: string;
+}
+
+export async function findApiTokens(database: Queryable): Promise<TokenSummary[]> {
+  const { rows } = await database.query<TokenSummary>(
+    'SELECT id, role, label FROM api_tokens ORDER BY role, label',
+  );
+  return rows;
+}
+
+/** Returns false if no token has `tokenId`. */
+export async function deleteApiToken(database: Queryable, tokenId: string): Promise<boolean> {
+  const { rowCount } = await database.query('DELETE FROM api_tokens WHERE id = $1', [tokenId]);
+  return rowCount === 1;
+}
+
+/** Only the token's hash is stored. */
 export async function insertApiToken(
   database: Queryable,
   owner: ApiTokenOwner,
-): Promise<{ id: string; token: string }> {
+): Promise<IssuedToken> {
   const token = generateBearerToken();
   const result = await database.query<{ id: string }>(
     `INSERT INTO api_tokens (token_hash, role, label, partner_id, school_id)

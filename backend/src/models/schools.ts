@@ -18,6 +18,30 @@ export async function findSchoolsByOsmIds(
   return rows;
 }
 
+export async function findSchoolName(
+  database: Queryable,
+  schoolId: string,
+): Promise<string | undefined> {
+  const { rows } = await database.query<{ name: string }>(
+    'SELECT name FROM schools WHERE id = $1',
+    [schoolId],
+  );
+  return rows[0]?.name;
+}
+
+/** Returns false if no school has `schoolId`. */
+export async function updateSchoolChat(
+  database: Queryable,
+  schoolId: string,
+  isEnabled: boolean,
+): Promise<boolean> {
+  const { rowCount } = await database.query('UPDATE schools SET chat_enabled = $2 WHERE id = $1', [
+    schoolId,
+    isEnabled,
+  ]);
+  return rowCount === 1;
+}
+
 /** Mappers often replace a school's node with an outline, which has another OpenStreetMap id. */
 async function relinkRedrawnSchools(transaction: Transaction): Promise<void> {
   await transaction.query(

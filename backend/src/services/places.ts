@@ -38,7 +38,7 @@ function getPosition({ lat, lng }: SearchQuery): Coordinates | undefined {
 }
 
 async function findMatches(
-  { database }: Dependencies,
+  { database }: Pick<Dependencies, 'database'>,
   query: SearchQuery,
   scope: SearchScope,
 ): Promise<StoredPlace[]> {
@@ -68,7 +68,7 @@ export async function searchPlaces(
 }
 
 export async function searchSchools(
-  dependencies: Dependencies,
+  dependencies: Pick<Dependencies, 'database'>,
   query: SearchQuery,
 ): Promise<Page<School>> {
   const places = await findMatches(dependencies, query, 'schools');
