@@ -45,9 +45,12 @@ export function generatePhone(): string {
   return `+62812${randomInt(10_000_000, 100_000_000)}`;
 }
 
-export async function createCustomer(server: RunningServer): Promise<Customer> {
+export async function createCustomer(
+  server: RunningServer,
+  phone = generatePhone(),
+): Promise<Customer> {
   const now = server.clock.getNow();
-  const { id, phone } = await upsertUser(server.database, generatePhone(), now);
+  const { id } = await upsertUser(server.database, phone, now);
   const token = await insertSession(server.database, id, now);
   return { id, phone, token, ...createHttpClient(server, token) };
 }

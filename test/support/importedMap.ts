@@ -6,6 +6,7 @@ import { pino } from 'pino';
 
 import { createPool, runMigrations } from '../../backend/src/config/database';
 import { importMap } from '../../backend/src/map-import/importMap';
+import { writeSampleTown } from '../../dev/sample-town/writeSampleTown';
 import { createTemporaryDatabase } from './databases';
 
 export interface ImportedMap {
@@ -45,4 +46,14 @@ export async function importTemporaryMap(mapDataDirectory: string): Promise<Impo
   } finally {
     await database.end();
   }
+}
+
+export async function importSampleTown(): Promise<ImportedMap> {
+  const mapDataDirectory = await mkdtemp(join(tmpdir(), 'jekpas-town-'));
+  await writeSampleTown(mapDataDirectory);
+  const map = await importTemporaryMap(mapDataDirectory);
+  return {
+    ...map,
+    remove: () => map.remove().then(() => rm(mapDataDirectory, { recursive: true })),
+  };
 }

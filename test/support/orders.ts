@@ -39,6 +39,12 @@ export async function getOrder(customer: Customer, orderId: string): Promise<Ord
   return response.body;
 }
 
+/** Returns the customer's newest active order. */
+export async function getActiveOrder(customer: Customer): Promise<Order> {
+  const response = await customer.get('/orders?status=active').expect(200);
+  return response.body.items[0];
+}
+
 export async function getOrderStatuses(
   customer: Customer,
   orderId: string,

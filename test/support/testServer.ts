@@ -8,6 +8,7 @@ import { createPool } from '../../backend/src/config/database';
 import type { Dependencies } from '../../backend/src/dependencies';
 import { JOBS } from '../../backend/src/jobs/scheduler';
 import { startServices } from '../../backend/src/lifecycle';
+import { createPreviewApp } from '../../dev/preview-server/createPreviewApp';
 import { startFakeAcquirer, type FakeAcquirer } from '../stand-ins/acquirer/fakeAcquirer';
 import { createFixedRoutingEngine, type FixedRoutingEngine } from '../stand-ins/fixedRoutingEngine';
 import { createManualClock, type ManualClock } from '../stand-ins/manualClock';
@@ -50,7 +51,7 @@ export async function startTestServer(databaseUrl: string): Promise<TestServer> 
     operatorWebhook: createRecordingOperatorWebhook(),
   } satisfies Dependencies;
 
-  server.on('request', createApp(dependencies));
+  server.on('request', createPreviewApp(createApp(dependencies)));
   const stopServices = await startServices(dependencies, server, []);
 
   async function runJobs(): Promise<void> {

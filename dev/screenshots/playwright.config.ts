@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../test/e2e/playwright.config';
+
+export default defineConfig(baseConfig, {
+  timeout: 300_000,
+  use: { deviceScaleFactor: 2 },
+  projects: [
+    { name: 'en-390x844' },
+    { name: 'id-360x640', use: { viewport: { width: 360, height: 640 }, locale: 'id-ID' } },
+  ],
+});
