@@ -1,8 +1,12 @@
+import { createRequire } from 'node:module';
+
 import type { Locator, Page } from '@playwright/test';
 
-import { en } from '../../client/src/locales/en';
-import { id } from '../../client/src/locales/id';
+import type { en } from '../../client/src/locales/en';
 import type { TestServer } from '../support/testServer';
+
+// The client is a CommonJS package.
+const require = createRequire(import.meta.url);
 
 /** Operates the browser preview as a customer would, in either language. */
 export interface AppDriver {
@@ -30,7 +34,7 @@ export interface AppDriver {
 }
 
 export function createAppDriver(page: Page, server: TestServer, language: 'en' | 'id'): AppDriver {
-  const texts = { en, id }[language];
+  const texts: typeof en = require(`../../client/src/locales/${language}`)[language];
   const app: AppDriver = {
     texts,
     async open(session, query = session ? 'location=granted' : '') {
