@@ -35,9 +35,8 @@
         <span id="initial" aria-hidden="true"></span>
         <div>
           <strong id="name"></strong>
-          <p id="role"></p>
+          <strong id="plate"></strong>
         </div>
-        <strong id="plate"></strong>
       </div>
     </main>
   </body>

@@ -56,7 +56,7 @@ test('Activity', async ({ app, context, seededCustomer, captureScreen }) => {
   await app.openTab('Activity');
   await app.getText(activity.yesterday).waitFor();
   await captureScreen('activity');
-  await app.pressButton(LANDMARKS.hospital.label);
+  await app.getText(app.texts.order.itemTypes.document).click();
   await captureScreen('activity-detail');
   await app.getText(app.texts.order.statuses.picked_up).scrollIntoViewIfNeeded();
   await captureScreen('activity-detail-history');

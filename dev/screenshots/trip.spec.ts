@@ -46,7 +46,7 @@ test('a QRIS ride', async ({ app, server, customer, partner, trip, captureScreen
   await sendPosition(partner, order.id, getRoutePoint(order, 0.5));
   await sendPartnerMessage(partner, threadId, 'Kita lewat jembatan, ya');
   await captureScreen('trip-picked-up');
-  await app.pressButton(orderTexts.fare.fixedFare);
+  await app.getText(orderTexts.fare.fixedFare).click();
   await captureScreen('trip-details');
   await completeOrder(partner, order.id);
   await app.selectOption('4');

@@ -169,13 +169,11 @@ test('9. a shared link shows the moving marker, and then "Trip ended"', async ({
 
   // The map follows a marker that is in sight, so the marker is first moved off the screen.
   const marker = page.getByLabel("The partner's position");
-  await page
-    .locator('#map[aria-busy=false]')
-    .dragTo(page.locator('#map'), {
-      sourcePosition: { x: 20, y: 100 },
-      targetPosition: { x: 370, y: 100 },
-      steps: 5,
-    });
+  await page.locator('#map[aria-busy=false]').dragTo(page.locator('#map'), {
+    sourcePosition: { x: 20, y: 100 },
+    targetPosition: { x: 370, y: 100 },
+    steps: 5,
+  });
   await expect(marker).not.toBeInViewport();
   const { x: initialX } = await marker.boundingBox();
   server.clock.advanceBy(2000);

@@ -136,12 +136,12 @@ main {
   background: var(--brand);
   font-size: 20px;
 }
-#role {
-  font-size: 13px;
-}
 #plate {
-  padding: 6px 8px;
+  display: block;
+  width: fit-content;
+  margin-top: 4px;
+  padding: 0 8px;
   border: 2px solid var(--ink);
   border-radius: 10px;
-  font-size: 17px;
+  font-size: 20px;
 }

@@ -83,7 +83,6 @@ export function renderPage(state: PageState): void {
   getElement('partner').hidden = !partner;
   setText('initial', partner?.firstName[0]);
   setText('name', partner?.firstName);
-  setText('role', texts.partnerRole);
   setText('plate', partner?.plate);
 
   markerImage.ariaLabel = texts.partnerMarker;

@@ -1,6 +1,5 @@
 const en = {
   otherLanguage: 'Indonesia',
-  partnerRole: 'Jekpas partner',
   partnerMarker: "The partner's position",
   minuteUnit: 'min',
   lastPosition: 'Last position at',
@@ -22,7 +21,6 @@ const en = {
 
 const id: typeof en = {
   otherLanguage: 'English',
-  partnerRole: 'Mitra Jekpas',
   partnerMarker: 'Posisi mitra',
   minuteUnit: 'mnt',
   lastPosition: 'Posisi terakhir pukul',

@@ -45,7 +45,7 @@ export function Button({
   children,
 }: ButtonProps): ReactElement {
   const appearance = VARIANTS[isDisabled ? 'disabled' : variant];
-  const sizeClass = size === 'large' ? 'min-h-14 px-5' : 'min-h-12 px-3';
+  const sizeClass = size === 'large' ? 'min-h-14 px-5' : 'min-h-12 px-2.5';
 
   return (
     <Touchable

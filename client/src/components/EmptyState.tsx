@@ -28,7 +28,9 @@ export function EmptyState({
       <Text color="muted" className="text-center">
         {message}
       </Text>
-      {action && <Button {...action} variant="brand" size="medium" className="mt-3 min-w-40" />}
+      {action && (
+        <Button {...action} variant="brand" size="medium" className="mt-3 min-w-40 px-5" />
+      )}
     </View>
   );
 }

@@ -27,18 +27,24 @@ export function SkeletonBlock({ className }: { className: string }): ReactElemen
   return <View className={`rounded-xl bg-ink/10 ${className}`} />;
 }
 
+export function RowSkeleton(): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <SkeletonBlock className="h-11 w-11" />
+      <View className="flex-1 gap-2">
+        <SkeletonBlock className="h-3.5 w-3/5" />
+        <SkeletonBlock className="h-3 w-2/5" />
+      </View>
+    </View>
+  );
+}
+
 export function ListSkeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   return (
     <Skeleton>
       <ListCard>
         {Array.from({ length: rowCount }, (_value, index) => (
-          <View key={index} className="flex-row items-center gap-3 py-3">
-            <SkeletonBlock className="h-11 w-11" />
-            <View className="flex-1 gap-2">
-              <SkeletonBlock className="h-3.5 w-3/5" />
-              <SkeletonBlock className="h-3 w-2/5" />
-            </View>
-          </View>
+          <RowSkeleton key={index} />
         ))}
       </ListCard>
     </Skeleton>

@@ -11,11 +11,12 @@ export interface ToastProps {
   kind: 'success' | 'error';
 }
 
+/** Appears under the header row, so that it covers neither Back nor SOS. */
 export function Toast({ message, kind }: ToastProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View
-      className="absolute inset-x-4 mt-2 min-h-12 flex-row items-center gap-2.5 rounded-control bg-ink px-4 py-3"
+      className="absolute inset-x-4 mt-16 min-h-12 flex-row items-center gap-2.5 rounded-control bg-ink px-4 py-3"
       style={{ ...SHADOWS.floating, top, pointerEvents: 'none' }}
     >
       <Icon name={kind === 'success' ? 'check-circle' : 'alert-circle'} color="brand" />

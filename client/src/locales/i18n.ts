@@ -21,6 +21,9 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+// `{{amount, nowrap}}` keeps "Rp" and its digits on one line.
+i18next.services.formatter?.add('nowrap', (text: string) => text.replaceAll(' ', '\u00a0'));
+
 /** Applies the language chosen in Account, or else the phone's. */
 export async function restoreLanguage(): Promise<void> {
   const storedLanguage = await AsyncStorage.getItem(STORAGE_KEYS.language);

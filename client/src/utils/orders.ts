@@ -13,7 +13,7 @@ export const STAR_VALUES = [1, 2, 3, 4, 5];
 
 export type DisplayStatus = OrderStatus | 'delivered';
 export type PaymentState =
-  'pending' | 'paid' | 'cashDue' | 'refundPending' | 'refunded' | 'notCharged';
+  'pending' | 'paid' | 'cashDue' | 'cash' | 'refundPending' | 'refunded' | 'notCharged';
 
 export function isOrderActive({ status }: Order): boolean {
   return ACTIVE_STATUSES.includes(status);
@@ -35,7 +35,7 @@ export function getPaymentState({ status, payStatus }: Order): PaymentState {
   if (status === 'cancelled' || status === 'no_partner') {
     return payStatus === 'paid' ? 'refundPending' : 'notCharged';
   }
-  if (payStatus === 'cash_due') return 'cashDue';
+  if (payStatus === 'cash_due') return status === 'completed' ? 'cash' : 'cashDue';
   return payStatus === 'paid' ? 'paid' : 'pending';
 }
 

@@ -8,12 +8,12 @@ import { SHADOWS } from '../../constants/theme';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useLayoutHeight } from '../../hooks/useLayoutHeight';
-import { IconButton, type IconButtonProps } from '../IconButton';
 
 interface MapPageProps {
   map: Omit<MapViewProps, 'padding'>;
   /** A row of controls over the top of the map. */
   header: ReactNode;
+  subheader?: ReactNode;
   /** Fills the part of the map between the header and the panel. */
   overlay?: ReactNode;
   /** The panel's content, which scrolls if the screen is too short for it. */
@@ -22,7 +22,14 @@ interface MapPageProps {
 }
 
 /** A map under a white panel. The map's camera applies to the part that stays uncovered. */
-export function MapPage({ map, header, overlay, children, footer }: MapPageProps): ReactElement {
+export function MapPage({
+  map,
+  header,
+  subheader,
+  overlay,
+  children,
+  footer,
+}: MapPageProps): ReactElement {
   const { MapView } = useAdapters().map;
   const { top } = useSafeAreaInsets();
   const { paddingBottom, keyboardOverlap } = useBottomPadding();
@@ -32,14 +39,16 @@ export function MapPage({ map, header, overlay, children, footer }: MapPageProps
   return (
     <View className="flex-1 bg-control">
       <MapView {...map} padding={{ top: top + headerHeight, bottom: panelHeight }} />
-      <View
-        className="flex-row items-center justify-between gap-2.5 px-4 pt-2"
-        style={[styles.passThrough, { marginTop: top }]}
-        onLayout={handleHeaderLayout}
-      >
-        {header}
+      <View style={[styles.passThrough, { marginTop: top }]} onLayout={handleHeaderLayout}>
+        <View
+          className="flex-row items-center justify-between gap-2.5 px-4 pt-2"
+          style={styles.passThrough}
+        >
+          {header}
+        </View>
+        {subheader}
       </View>
-      <View className="min-h-28 grow" style={styles.passThrough}>
+      <View className="min-h-24 grow" style={styles.passThrough}>
         {overlay}
       </View>
       <KeyboardStickyView offset={{ opened: keyboardOverlap }} style={styles.panelContainer}>
@@ -58,17 +67,6 @@ export function MapPage({ map, header, overlay, children, footer }: MapPageProps
           {footer && <View className="gap-2.5 px-5 pt-3">{footer}</View>}
         </View>
       </KeyboardStickyView>
-    </View>
-  );
-}
-
-/** Recentres the map. It belongs in the `overlay` of a `MapPage`. */
-export function MapButton(
-  props: Pick<IconButtonProps, 'accessibilityLabel' | 'onPress'>,
-): ReactElement {
-  return (
-    <View className="absolute bottom-7 right-4">
-      <IconButton icon="crosshairs-gps" variant="floating" {...props} />
     </View>
   );
 }

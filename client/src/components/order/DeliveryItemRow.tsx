@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ITEM_TYPE_ICONS } from '../../constants/icons';
 import { formatPhone, joinDetails } from '../../utils/formatters';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { CompactRow } from '../CompactRow';
+import { Icon } from '../Icon';
 
 export function DeliveryItemRow({
   item,
@@ -16,13 +16,13 @@ export function DeliveryItemRow({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListRow
-      leading={<IconTile icon={ITEM_TYPE_ICONS[item.type]} backgroundColor="dropoff-tint" />}
+    <CompactRow
+      icon={<Icon name={ITEM_TYPE_ICONS[item.type]} size={24} />}
       title={t('order.itemFor', {
         item: t(`order.itemTypes.${item.type}`),
         name: item.recipientName,
       })}
-      subtitle={joinDetails(formatPhone(item.recipientPhone), item.note)}
+      detail={joinDetails(formatPhone(item.recipientPhone), item.note)}
       onPress={onPress}
     />
   );

@@ -9,6 +9,7 @@ const APPEARANCES: Record<PaymentState, BadgeAppearance> = {
   pending: { tone: 'warning', icon: 'timer-outline' },
   paid: { tone: 'success', icon: 'check' },
   cashDue: { tone: 'warning', icon: 'cash' },
+  cash: { tone: 'neutral', icon: 'cash' },
   refundPending: { tone: 'warning', icon: 'cash-refund' },
   refunded: { tone: 'success', icon: 'cash-refund' },
   notCharged: { tone: 'neutral', icon: 'cash-off' },

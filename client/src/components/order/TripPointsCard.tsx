@@ -2,18 +2,18 @@ import type { Order } from '@jekpas/contracts';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListCard } from '../Card';
+import { Card } from '../Card';
 import { DeliveryItemRow } from './DeliveryItemRow';
 import { TripPointRow } from './TripPointRow';
 
 export function TripPointsCard({ order }: { order: Order }): ReactElement {
   return (
-    <ListCard>
-      <View className="py-1.5">
+    <Card>
+      <View className="-my-1.5">
         <TripPointRow point="pickup" place={order.pickup} />
         <TripPointRow point="dropoff" place={order.dropoff} />
+        {order.item && <DeliveryItemRow item={order.item} />}
       </View>
-      {order.item && <DeliveryItemRow item={order.item} />}
-    </ListCard>
+    </Card>
   );
 }

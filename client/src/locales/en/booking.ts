@@ -4,9 +4,9 @@ export const booking = {
   payMethod: 'Payment method',
   onlyPayMethod: 'The only option in this area',
   book: { ride: 'Book ride', delivery: 'Book delivery', school: 'Book school trip' },
-  sameTotal: 'We checked your fare again. It is the same.',
-  changedTotal: 'Fare changed from {{previousTotal}} to {{total}}',
-  changedTotalReason: 'The 10-minute lock ended, so we calculated it again.',
+  sameTotal: 'Recalculated. Your fare is the same.',
+  changedTotal: 'Fare changed from {{previousTotal, nowrap}} to {{total, nowrap}}',
+  changedTotalReason: 'The 10-minute lock had ended.',
   acceptTotal: 'Accept new fare',
   movePin: 'Move the pin',
   failures: {

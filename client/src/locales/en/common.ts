@@ -23,7 +23,7 @@ export const common = {
     required: 'Please fill this in',
     too_long: 'This is too long. Please shorten it.',
     invalid_characters: "This has a character we can't save. Please retype it.",
-    invalid_phone: 'Enter an Indonesian mobile number, like 0812-3456-7890',
+    invalid_phone: 'Enter a valid Indonesian mobile number',
   },
   done: 'Done',
   closeSheet: 'Close sheet',

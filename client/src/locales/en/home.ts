@@ -6,7 +6,7 @@ export const home = {
     evening: 'Good evening',
   },
   title: 'Where to today?',
-  minimumFare: 'From {{amount}}',
+  minimumFare: 'From {{amount, nowrap}}',
   childCount_one: '{{count}} child',
   childCount_other: '{{count}} children',
   activeOrders_one: 'Active order',

@@ -27,6 +27,7 @@ export const order = {
     pending: 'Not paid yet',
     paid: 'Paid with QRIS',
     cashDue: 'Pay in cash',
+    cash: 'Cash',
     refundPending: 'Refund on its way',
     refunded: 'Refunded',
     notCharged: 'Not charged',

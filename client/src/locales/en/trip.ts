@@ -20,8 +20,8 @@ export const trip = {
     button: 'Cancel order',
     title: 'Cancel this order?',
     message: {
-      qris: "We'll refund {{amount}} to the account you paid from.",
-      cash: "You won't be charged the {{amount}}.",
+      qris: "We'll refund {{amount, nowrap}} to the account you paid from.",
+      cash: "You won't be charged the {{amount, nowrap}}.",
     },
     confirm: 'Yes, cancel',
     keep: 'Keep order',
@@ -33,7 +33,7 @@ export const trip = {
   },
   refund: {
     notCharged: "You haven't been charged.",
-    refundPending: "We're returning your {{amount}}.",
-    refunded: "We've returned your {{amount}}.",
+    refundPending: "We're returning your {{amount, nowrap}}.",
+    refunded: "We've returned your {{amount, nowrap}}.",
   },
 };

@@ -6,9 +6,9 @@ export const booking: typeof en.booking = {
   payMethod: 'Cara bayar',
   onlyPayMethod: 'Area ini khusus nontunai',
   book: { ride: 'Pesan ojek', delivery: 'Pesan kurir', school: 'Pesan antar-jemput' },
-  sameTotal: 'Tarif sudah dicek ulang. Harganya tetap sama.',
-  changedTotal: 'Tarif berubah dari {{previousTotal}} jadi {{total}}',
-  changedTotalReason: 'Sudah lewat 10 menit, jadi tarif dihitung ulang.',
+  sameTotal: 'Dihitung ulang, tarifnya tetap sama.',
+  changedTotal: 'Tarif berubah dari {{previousTotal, nowrap}} jadi {{total, nowrap}}',
+  changedTotalReason: 'Tarif lama hanya dikunci 10 menit.',
   acceptTotal: 'Setujui tarif baru',
   movePin: 'Pindahkan pin',
   failures: {

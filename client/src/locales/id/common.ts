@@ -25,7 +25,7 @@ export const common: typeof en.common = {
     required: 'Wajib diisi',
     too_long: 'Terlalu panjang. Persingkat sedikit, ya.',
     invalid_characters: 'Ada karakter yang tidak bisa disimpan. Coba ketik ulang.',
-    invalid_phone: 'Masukkan nomor HP Indonesia, misalnya 0812-3456-7890',
+    invalid_phone: 'Masukkan nomor HP Indonesia yang benar',
   },
   done: 'Selesai',
   closeSheet: 'Tutup panel',

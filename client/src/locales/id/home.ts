@@ -8,7 +8,7 @@ export const home: typeof en.home = {
     evening: 'Selamat malam',
   },
   title: 'Mau ke mana?',
-  minimumFare: 'Mulai {{amount}}',
+  minimumFare: 'Mulai {{amount, nowrap}}',
   childCount_one: '{{count}} anak',
   childCount_other: '{{count}} anak',
   activeOrders_one: 'Pesanan aktif',

@@ -29,6 +29,7 @@ export const order: typeof en.order = {
     pending: 'Belum dibayar',
     paid: 'Lunas via QRIS',
     cashDue: 'Bayar tunai',
+    cash: 'Tunai',
     refundPending: 'Dana diproses',
     refunded: 'Dana kembali',
     notCharged: 'Tidak ditagih',

@@ -22,8 +22,8 @@ export const trip: typeof en.trip = {
     button: 'Batalkan',
     title: 'Batalkan pesanan ini?',
     message: {
-      qris: '{{amount}} kami kembalikan ke rekening atau e-wallet kamu.',
-      cash: 'Kamu tidak perlu membayar {{amount}}.',
+      qris: '{{amount, nowrap}} kami kembalikan ke rekening atau e-wallet kamu.',
+      cash: 'Kamu tidak perlu membayar {{amount, nowrap}}.',
     },
     confirm: 'Ya, batalkan',
     keep: 'Tidak jadi',
@@ -38,7 +38,7 @@ export const trip: typeof en.trip = {
   },
   refund: {
     notCharged: 'Kamu tidak dikenai biaya.',
-    refundPending: 'Dana {{amount}} sedang kami kembalikan.',
-    refunded: 'Dana {{amount}} sudah kami kembalikan.',
+    refundPending: 'Dana {{amount, nowrap}} sedang kami kembalikan.',
+    refunded: 'Dana {{amount, nowrap}} sudah kami kembalikan.',
   },
 };

@@ -9,8 +9,8 @@ import { useOrderHistory } from '../../api/orders';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
-import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { OrderCardSkeleton } from './OrderCardSkeleton';
 import { OrderList } from './OrderList';
 
 const FILTERS = [undefined, ...serviceGroupSchema.options];
@@ -63,7 +63,7 @@ export function ActivityScreen(): ReactElement {
           ))}
         </ScrollView>
       </View>
-      <QueryContent query={history} skeleton={<ListSkeleton rowCount={5} />}>
+      <QueryContent query={history} skeleton={<OrderCardSkeleton cardCount={3} />}>
         {(orders) =>
           orders.length === 0 ? (
             emptyState

@@ -11,10 +11,10 @@ import { useIsOnline } from '../../api/connectivity';
 import { getServerTime } from '../../api/serverClock';
 import { Notice } from '../../components/Notice';
 import { OrderCard } from '../../components/order/OrderCard';
-import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/formatters';
+import { OrderCardSkeleton } from './OrderCardSkeleton';
 
 interface OrderListProps {
   orders: Order[];
@@ -75,7 +75,7 @@ export function OrderList({ orders, history }: OrderListProps): ReactElement {
         refreshing={isRefreshing && isOnline}
         onRefresh={refreshOrders}
         onEndReached={() => hasNextPage && !isFetching && history.fetchNextPage()}
-        ListFooterComponent={isFetchingNextPage ? <ListSkeleton rowCount={1} /> : null}
+        ListFooterComponent={isFetchingNextPage ? <OrderCardSkeleton cardCount={1} /> : null}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
       />

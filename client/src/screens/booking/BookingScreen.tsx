@@ -56,6 +56,7 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>): Re
   function changePoint(
     point: TripPoint = service === 'school_depart' ? 'pickup' : 'dropoff',
   ): void {
+    if (orderCreation.isPending) return;
     orderCreation.reset();
     navigation.navigate('ChangePoint', { trip, point });
   }
@@ -132,22 +133,18 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>): Re
             key={point}
             point={point}
             place={trip[point]}
-            onPress={
-              point === SCHOOL_POINTS[service] || orderCreation.isPending
-                ? undefined
-                : () => changePoint(point)
-            }
+            onPress={point === SCHOOL_POINTS[service] ? undefined : () => changePoint(point)}
           />
         ))}
+        {service === 'delivery' && (
+          <DeliveryDetails
+            item={item}
+            isEditing={isEditingItem}
+            onEditingChange={setIsEditingItem}
+            onItemChange={(changedItem) => navigation.setParams({ item: changedItem })}
+          />
+        )}
       </View>
-      {service === 'delivery' && (
-        <DeliveryDetails
-          item={item}
-          isEditing={isEditingItem}
-          onEditingChange={setIsEditingItem}
-          onItemChange={(changedItem) => navigation.setParams({ item: changedItem })}
-        />
-      )}
       {renderFare()}
     </MapPage>
   );

@@ -11,11 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { CompactRow } from '../../components/CompactRow';
 import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { FormField } from '../../components/FormField';
 import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { DeliveryItemRow } from '../../components/order/DeliveryItemRow';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -59,14 +58,14 @@ export function DeliveryDetails({
   });
 
   return (
-    <View className="rounded-card border border-border px-3">
+    <View>
       {item ? (
         <DeliveryItemRow item={item} onPress={() => onEditingChange(true)} />
       ) : (
-        <ListRow
-          leading={<IconTile icon="package-variant-plus" backgroundColor="dropoff-tint" />}
+        <CompactRow
+          icon={<Icon name="package-variant-plus" size={24} />}
           title={t('booking.delivery.add')}
-          subtitle={t('booking.delivery.addHint')}
+          detail={t('booking.delivery.addHint')}
           onPress={() => onEditingChange(true)}
         />
       )}

@@ -11,7 +11,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 
-const CARD_CLASS = 'gap-2 rounded-card bg-brand-light px-4 py-3.5';
+const CARD_CLASS = 'gap-2 rounded-card bg-brand-light px-4 py-3';
 
 export function FareCard({ quote }: { quote: Quote }): ReactElement {
   const { t } = useTranslation();

@@ -29,7 +29,7 @@ function FailureCard({ icon, title, message, action }: FailureCardProps): ReactE
       <Text color="muted" className="text-center">
         {message}
       </Text>
-      <Button {...action} variant="brand" size="medium" className="mt-1.5 min-w-40" />
+      <Button {...action} variant="brand" size="medium" className="mt-1.5 min-w-40 px-5" />
     </View>
   );
 }

@@ -8,11 +8,13 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetPlaceName } from '../../hooks/useGetPlaceName';
+import { useIsScreenShort } from '../../hooks/useIsScreenShort';
 import { joinDetails } from '../../utils/formatters';
 
 export function CompletionHeader({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const isScreenShort = useIsScreenShort();
   const getPlaceName = useGetPlaceName();
   const serviceTitle =
     order.service === 'delivery' ? t('completion.delivered') : t('completion.arrived');
@@ -22,8 +24,10 @@ export function CompletionHeader({ order }: { order: Order }): ReactElement {
       <View className="absolute -left-3 -top-1">
         <BackButton variant="plain" />
       </View>
-      <IconTile icon="check-bold" size="large" color="brand" backgroundColor="ink" />
-      <Text variant="headline" role="heading" className="mt-1 text-center">
+      {!isScreenShort && (
+        <IconTile icon="check-bold" size="large" color="brand" backgroundColor="ink" />
+      )}
+      <Text variant="headline" role="heading" className="mx-10 mt-0.5 text-center">
         {order.childNickname
           ? t('completion.childArrived', { name: order.childNickname })
           : serviceTitle}

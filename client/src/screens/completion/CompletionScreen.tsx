@@ -37,7 +37,7 @@ function CompletionView({ order }: { order: Order }): ReactElement {
   const { value: stars, onChange: setStars } = useController({ control, name: 'stars' }).field;
   const sendRating = handleSubmit((rating) => ratingRequest.mutate(rating));
   const canRate = canRateOrder(order);
-  const name = order.partner?.name ?? '';
+  const name = order.partner?.name.split(' ')[0] ?? '';
 
   return (
     <BrandPage
@@ -45,15 +45,18 @@ function CompletionView({ order }: { order: Order }): ReactElement {
       footer={
         <>
           <ErrorNotice error={ratingRequest.error} />
-          {canRate ? (
+          {canRate && stars > 0 ? (
             <Button
               label={t('completion.sendRating')}
-              isDisabled={stars === 0}
               isLoading={ratingRequest.isPending}
               onPress={sendRating}
             />
           ) : (
-            <Button label={t('common.done')} onPress={navigation.goBack} />
+            <Button
+              label={canRate ? t('completion.rateLater') : t('common.done')}
+              variant={canRate ? 'brand' : 'primary'}
+              onPress={navigation.goBack}
+            />
           )}
         </>
       }

@@ -2,7 +2,7 @@ import type { Coordinates } from '@jekpas/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MapButton } from '../../components/layouts/MapPage';
+import { IconButton } from '../../components/IconButton';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
@@ -25,7 +25,9 @@ export function LocateButton({
   }
 
   return (
-    <MapButton
+    <IconButton
+      icon="crosshairs-gps"
+      variant="floating"
       accessibilityLabel={t('picker.useMyLocation')}
       onPress={status === 'granted' ? locateDevice : enableLocation}
     />

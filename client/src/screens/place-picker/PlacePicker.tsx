@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_TEXT_LENGTH, placeSchema, type Place, type TripPoint } from '@jekpas/contracts';
+import { MAX_TEXT_LENGTH, type Coordinates, type Place, type TripPoint } from '@jekpas/contracts';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,19 +10,18 @@ import { DiscardChangesSheet } from '../../components/DiscardChangesSheet';
 import { FormField } from '../../components/FormField';
 import { MapPage } from '../../components/layouts/MapPage';
 import { LocationBanner } from '../../components/LocationBanner';
-import { Notice } from '../../components/Notice';
 import { PlaceSearchButton } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../context/ToastContext';
 import { AddressChips } from './AddressChips';
 import { CenterPin } from './CenterPin';
 import { LocateButton } from './LocateButton';
+import { OutsideAreaNotice } from './OutsideAreaNotice';
 import { PinSummary } from './PinSummary';
 import { convertToPlace, PlaceSearch } from './PlaceSearch';
 import { SaveAddressSheet } from './SaveAddressSheet';
+import { useLandmarkNoteForm } from './useLandmarkNoteForm';
 import { usePin } from './usePin';
-
-const noteSchema = placeSchema.pick({ landmarkNote: true });
 
 interface PlacePickerProps {
   purpose: TripPoint | 'address';
@@ -48,16 +45,12 @@ export function PlacePicker({
   const pin = usePin(initialPlace, purpose !== 'dropoff');
   const [isSearching, setIsSearching] = useState(startsWithSearch);
   const [placeToSave, setPlaceToSave] = useState<Place | null>(null);
-  const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(noteSchema),
-    defaultValues: { landmarkNote: initialPlace?.landmarkNote ?? '' },
-    mode: 'onChange',
-  });
-  const hasTypedNote = formState.isDirty;
+  const { control, handleSubmit, formState } = useLandmarkNoteForm(pin.position, initialPlace);
+  const selectPosition = (position: Coordinates): void =>
+    pin.moveToPlace({ ...position, label: '' });
 
-  function selectPlace({ landmarkNote, ...place }: Place): void {
+  function selectPlace(place: Place): void {
     pin.moveToPlace(place);
-    if (!hasTypedNote) reset({ landmarkNote });
     setIsSearching(false);
   }
 
@@ -92,15 +85,17 @@ export function PlacePicker({
               <PlaceSearchButton isOverMap onPress={() => setIsSearching(true)} />
             </>
           }
+          subheader={purpose !== 'address' && <AddressChips onSelect={selectPlace} />}
           overlay={
             <>
-              {purpose !== 'address' && <AddressChips onSelect={selectPlace} />}
               <CenterPin
                 label={t(`picker.${purpose}.pin`)}
                 color={point}
                 isLifted={pin.status === 'moving'}
               />
-              <LocateButton onLocate={(position) => pin.moveToPlace({ ...position, label: '' })} />
+              <View className="absolute bottom-7 right-4">
+                <LocateButton onLocate={selectPosition} />
+              </View>
             </>
           }
           footer={
@@ -122,13 +117,8 @@ export function PlacePicker({
             />
           </View>
           {pin.status === 'unset' && purpose === 'pickup' && <LocationBanner />}
-          {pin.status === 'outsideArea' ? (
-            <Notice
-              tone="danger"
-              icon="map-marker-off"
-              title={t('errors.outside_service_area')}
-              message={t('picker.outsideArea')}
-            />
+          {pin.position && pin.status === 'outsideArea' ? (
+            <OutsideAreaNotice position={pin.position} onShowArea={selectPosition} />
           ) : (
             <FormField
               control={control}
@@ -154,7 +144,7 @@ export function PlacePicker({
         onClose={() => setPlaceToSave(null)}
         onSaved={showToast}
       />
-      <DiscardChangesSheet hasChanges={hasTypedNote} />
+      <DiscardChangesSheet hasChanges={formState.dirtyFields.landmarkNote === true} />
     </View>
   );
 }

@@ -1,19 +1,19 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import logoImage from '../../../assets/splash-icon.png';
 import { Scooter } from '../../components/illustrations/Scooter';
 import { Text } from '../../components/Text';
+import { useIsScreenShort } from '../../hooks/useIsScreenShort';
 
 const LOGO_SIZE = { width: 48, height: 48 };
-const SHORT_SCREEN_HEIGHT = 720;
 
 export function SignInHeader(): ReactElement {
   const { t } = useTranslation();
-  const isScreenShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isScreenShort = useIsScreenShort();
   const scooterHeight = isScreenShort ? 104 : 170;
 
   return (

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
-import { MapButton, MapPage } from '../../components/layouts/MapPage';
+import { IconButton } from '../../components/IconButton';
+import { MapPage } from '../../components/layouts/MapPage';
 import { OrderLoader } from '../../components/order/OrderLoader';
 import { SosButton } from '../../components/sos/SosButton';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
@@ -78,11 +79,18 @@ function TripView({ order }: { order: Order }): ReactElement {
         }}
         header={
           <>
-            <BackButton variant="floating" />
+            <View className="flex-row gap-2.5">
+              <BackButton variant="floating" />
+              <IconButton
+                icon="crosshairs-gps"
+                variant="floating"
+                accessibilityLabel={t('trip.recenter')}
+                onPress={resetCamera}
+              />
+            </View>
             <SosButton onPress={() => openSheet('sos')} />
           </>
         }
-        overlay={<MapButton accessibilityLabel={t('trip.recenter')} onPress={resetCamera} />}
         footer={renderAction()}
       >
         <TripStatus order={order} />
