@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 2000;
 
 async function fetchThreadEvents(threadId: string): Promise<PushMessage[]> {
   const { data } = await apiClient.get<Page<Message>>(`/threads/${threadId}/messages`);
-  return data.items.toReversed().map((message) => ({ type: 'message.new', message }));
+  return data.items.reverse().map((message) => ({ type: 'message.new', message }));
 }
 
 /** Returns the current state of a topic as the events that would have announced it. */

@@ -7,6 +7,8 @@ import { useAdapters } from '../../context/AdaptersContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useLocationStatus } from '../../hooks/useLocationStatus';
 
+const FIX_TIMEOUT_MS = 3000;
+
 export function LocateButton({
   onLocate,
 }: {
@@ -17,9 +19,12 @@ export function LocateButton({
   const showToast = useShowToast();
   const { status, enableLocation } = useLocationStatus();
 
-  // The picker asked for a fix when it opened. Waiting for another could move the pin much later.
   async function locateDevice(): Promise<void> {
-    const position = await location.getLastKnownPosition();
+    // A fix that arrived much later would move a pin that the customer has set meanwhile.
+    const timeout = new Promise<null>((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, null));
+    const position =
+      (await location.getLastKnownPosition()) ??
+      (await Promise.race([location.getCurrentPosition().catch(() => null), timeout]));
     if (position) onLocate(position);
     else showToast(t('picker.positionUnknown'), 'error');
   }
