@@ -32,7 +32,8 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement | null {
       <SafeAreaProvider>
         <KeyboardProvider>
           <PersistQueryClientProvider client={queryClient} persistOptions={PERSIST_OPTIONS}>
-            <ErrorBoundary>
+            {/* Cached data that caused an error would cause it again. */}
+            <ErrorBoundary onError={() => queryClient.clear()}>
               <OfflineBanner>
                 <ToastProvider>
                   <SessionProvider>

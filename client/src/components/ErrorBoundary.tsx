@@ -18,12 +18,21 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement 
   );
 }
 
+interface ErrorBoundaryProps {
+  onError: () => void;
+  children: ReactNode;
+}
+
 /** Replaces `children` with a recovery screen after a render error, and mounts them anew from it. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
     return { hasError: true };
+  }
+
+  componentDidCatch(): void {
+    this.props.onError();
   }
 
   render(): ReactNode {
