@@ -1,7 +1,7 @@
 process.env.TZ = 'Asia/Jakarta';
 
 const UNTRANSPILED_PACKAGES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@notifee|standard-navigation';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@notifee|standard-navigation|cheap-ruler';
 
 module.exports = {
   testTimeout: 60_000,

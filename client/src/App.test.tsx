@@ -2,7 +2,6 @@ import { screen, within } from '@testing-library/react-native';
 import { Platform, TextInput } from 'react-native';
 
 import {
-  adapters,
   advanceTime,
   api,
   buildErrorBody,
@@ -79,6 +78,7 @@ if (Platform.OS === 'android') {
     it('closes a sheet and keeps its screen', async () => {
       await openScreen('Booking', RIDE);
       await pressButton('How this fare is calculated');
+      await advanceTime(1000);
 
       await pressAndroidBack();
       await advanceTime(1000);

@@ -49,7 +49,6 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  screen.unmount();
   // Lets the cache's throttled write finish before the next test clears the storage.
   await jest.advanceTimersByTimeAsync(2000);
 });
@@ -93,8 +92,10 @@ export async function openScreen<Name extends keyof RootStackParamList>(
   await runAction(() => navigationRef.dispatch(CommonActions.navigate(name, params)));
 }
 
+/** Presses the last match, which is the one in the sheet if a sheet is open. */
 export function pressButton(name: string | RegExp): Promise<void> {
-  return runAction(() => fireEvent.press(screen.getByRole('button', { name })));
+  const button = screen.getAllByRole('button', { name }).at(-1);
+  return runAction(() => button && fireEvent.press(button));
 }
 
 export function selectOption(name: string | RegExp): Promise<void> {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { RowSkeleton, Skeleton, SkeletonBlock } from '../../components/Skeleton';

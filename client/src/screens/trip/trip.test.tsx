@@ -66,7 +66,7 @@ it('updates the marker and the ETA without rendering the screen again', async ()
 
 it('shows the time of the last position while the socket is down', async () => {
   await openTrip();
-  await receiveLocation();
+  await receiveLocation({ at: '2027-01-08T00:00:00.000Z' });
 
   await runAction(() => getSocket('order-1').close());
 
