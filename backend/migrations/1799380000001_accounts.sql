@@ -1,5 +1,3 @@
--- Up Migration
-
 -- Formats like Date.prototype.toISOString, so that a row can be sent as an API response.
 CREATE FUNCTION to_iso_timestamp(value timestamptz) RETURNS text
   LANGUAGE sql STABLE
@@ -58,8 +56,3 @@ CREATE TABLE rate_limits (
   points integer NOT NULL DEFAULT 0,
   expire bigint
 );
-
--- Down Migration
-
-DROP TABLE rate_limits, sign_in_challenges, emergency_contacts, saved_addresses, sessions, users;
-DROP FUNCTION to_iso_timestamp;

@@ -1,5 +1,3 @@
--- Up Migration
-
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 -- Children, threads and tokens refer to schools, so an import never deletes one.
@@ -54,7 +52,3 @@ CREATE TABLE street_segments (
   geometry geometry(MultiLineString, 4326) NOT NULL
 );
 CREATE INDEX ON street_segments USING gist (geometry);
-
--- Down Migration
-
-DROP TABLE street_segments, map_shapes, search_terms, places, schools;

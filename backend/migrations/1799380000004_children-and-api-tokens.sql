@@ -1,5 +1,3 @@
--- Up Migration
-
 CREATE TABLE children (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
@@ -30,7 +28,3 @@ CREATE TABLE api_tokens (
   CHECK ((role = 'partner') = (partner_id IS NOT NULL)),
   CHECK ((role = 'school') = (school_id IS NOT NULL))
 );
-
--- Down Migration
-
-DROP TABLE api_tokens, partners, children;

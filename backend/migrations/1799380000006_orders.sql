@@ -1,5 +1,3 @@
--- Up Migration
-
 -- Account deletion nulls user_id, quote_id, pickup, dropoff, route_polyline and via_roads.
 CREATE TABLE orders (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -61,7 +59,3 @@ CREATE TABLE ratings (
   stars integer NOT NULL CHECK (stars BETWEEN 1 AND 5),
   comment text NOT NULL
 );
-
--- Down Migration
-
-DROP TABLE ratings, status_events, orders;

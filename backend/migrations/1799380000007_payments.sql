@@ -1,5 +1,3 @@
--- Up Migration
-
 -- The one QR that the customer was given for an order.
 CREATE TABLE payments (
   id uuid PRIMARY KEY,
@@ -24,7 +22,3 @@ CREATE TABLE refunds (
   settled_at timestamptz
 );
 CREATE INDEX ON refunds (next_attempt_at) WHERE settled_at IS NULL;
-
--- Down Migration
-
-DROP TABLE refunds, payments;

@@ -1,5 +1,3 @@
--- Up Migration
-
 CREATE TABLE partner_locations (
   order_id uuid PRIMARY KEY REFERENCES orders,
   lat double precision NOT NULL,
@@ -52,8 +50,3 @@ CREATE TRIGGER notify_token_revocation AFTER DELETE ON sessions
   FOR EACH ROW EXECUTE FUNCTION notify_token_revocation();
 CREATE TRIGGER notify_token_revocation AFTER DELETE ON api_tokens
   FOR EACH ROW EXECUTE FUNCTION notify_token_revocation();
-
--- Down Migration
-
-DROP FUNCTION notify_token_revocation CASCADE;
-DROP TABLE messages, threads, proof_photos, partner_locations;

@@ -1,5 +1,3 @@
--- Up Migration
-
 -- Account deletion nulls user_id, lat and lng. The alert remains as a record about the trip.
 CREATE TABLE sos_alerts (
   id uuid PRIMARY KEY,
@@ -27,7 +25,3 @@ CREATE TABLE feedback (
   at timestamptz NOT NULL
 );
 CREATE INDEX ON feedback (user_id);
-
--- Down Migration
-
-DROP TABLE feedback, sos_alerts;

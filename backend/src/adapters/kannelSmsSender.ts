@@ -3,7 +3,7 @@ import axios, { HttpStatusCode } from 'axios';
 
 import type { SmsSender } from './smsSender';
 
-const DEFAULT_TIMEOUT_MS = 5 * SECOND_MS;
+const TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface KannelConfig {
   /** The full URL of Kannel's `sendsms` interface. */
@@ -13,15 +13,17 @@ export interface KannelConfig {
   senderId: string;
 }
 
-export function createKannelSmsSender(
-  { url, username, password, senderId }: KannelConfig,
-  timeoutMs = DEFAULT_TIMEOUT_MS,
-): SmsSender {
+export function createKannelSmsSender({
+  url,
+  username,
+  password,
+  senderId,
+}: KannelConfig): SmsSender {
   return {
     async sendSms(phone, text) {
       await axios.get(url, {
         params: new URLSearchParams({ username, password, from: senderId, to: phone, text }),
-        signal: AbortSignal.timeout(timeoutMs),
+        signal: AbortSignal.timeout(TIMEOUT_MS),
         validateStatus: (status) => status === HttpStatusCode.Accepted,
       });
     },

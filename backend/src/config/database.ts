@@ -56,22 +56,18 @@ async function assertPostgisIsAvailable(client: pg.Client): Promise<void> {
   }
 }
 
-/** `up` applies all pending migrations and `down` reverts the last one. Returns their names. */
-export function runMigrations(
-  databaseUrl: string,
-  direction: 'up' | 'down' = 'up',
-): Promise<string[]> {
+/** Migrations run forward only. */
+export function runMigrations(databaseUrl: string): Promise<void> {
   return runWithClient(databaseUrl, async (client) => {
     await assertPostgisIsAvailable(client);
-    const migrations = await runner({
+    await runner({
       dbClient: client,
       dir: MIGRATIONS_DIRECTORY,
-      direction,
+      direction: 'up',
       migrationsTable: 'migrations',
       advisoryLockMode: 'wait',
       singleTransaction: true,
       log: () => undefined,
     });
-    return migrations.map(({ name }) => name);
   });
 }

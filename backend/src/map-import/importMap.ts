@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 import { lockMapImport, recordMapImport } from '../models/mapImport';
 import { replaceServiceAreas } from '../models/serviceAreas';
 import { runTransaction } from '../models/transaction';
+import { MapDataError } from './mapDataError';
 import { importPlaces } from './places/importPlaces';
 import { hashMapData, readMapData } from './readMapData';
 import { buildGraph } from './roads/buildGraph';
@@ -39,10 +40,21 @@ export async function importMap({
     const hasGraph = existsSync(graphDirectory);
     if (hasRows && hasGraph) return logger.info('Map import: input is unchanged');
 
+    logger.info(`Map import: reading ${mapDataDirectory}`);
     const { areas, extract } = await readMapData(mapDataDirectory, logger);
-    if (!hasGraph)
-      await buildGraph(createGraphInput(selectUsableEdges(extract), extract), graphDirectory);
+    if (!hasGraph) {
+      const edges = selectUsableEdges(extract);
+      if (edges.length === 0) {
+        throw new MapDataError(
+          `map.osm.pbf in ${mapDataDirectory} has no motorcycle road in the service areas`,
+        );
+      }
+      logger.info(`Map import: building the graph of ${edges.length} road segments`);
+      await buildGraph(createGraphInput(edges, extract), graphDirectory);
+    }
     if (hasRows) return;
+
+    logger.info('Map import: storing places, streets and schools');
     await replaceServiceAreas(transaction, areas);
     logger.info(await importPlaces(transaction, extract), 'Map import: finished');
     await recordMapImport(transaction, contentHash);
