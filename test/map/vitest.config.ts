@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-import baseConfig from '../../vitest.config';
+import baseConfig from '../../vitest.config.js';
 
 export default defineConfig({
   test: {

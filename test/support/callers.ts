@@ -55,6 +55,10 @@ export async function createCustomer(
   return { id, phone, token, ...createHttpClient(server, token) };
 }
 
+export function createCustomers(server: RunningServer, customerCount: number): Promise<Customer[]> {
+  return Promise.all(Array.from({ length: customerCount }, () => createCustomer(server)));
+}
+
 export async function createPartner(
   server: RunningServer,
   { name = 'Budi Santoso', plate = 'L 4821 AB' } = {},
