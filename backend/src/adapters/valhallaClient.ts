@@ -6,8 +6,13 @@ import { createValhallaConfig } from './valhallaConfig';
 export const NO_ROAD_ERROR_CODE = 171;
 export const NO_PATH_ERROR_CODE = 442;
 
-/** With `shortest`, top_speed only scales the A* heuristic, and its minimum prunes the most. */
-const COSTING_OPTIONS = { shortest: true, top_speed: 10 };
+/**
+ * The graph holds only what a motorcycle may use, all as service roads, so any costing is legal.
+ * `auto` can price by distance alone and keep a tight A* heuristic, which `shortest` cannot: these
+ * options cost 0.372 per metre (0.85 / 16 × service_factor) against an estimate of 0.36
+ * (3.6 / fixed_speed). A service_factor under 6.8 would miss the shortest route.
+ */
+const COSTING_OPTIONS = { use_distance: 1, fixed_speed: 10, service_factor: 7 };
 
 /** The binding keys its state by an Actor's address, which garbage collection would reuse. */
 const retainedActors: Actor[] = [];
@@ -26,7 +31,6 @@ export interface ValhallaTrip {
   summary: { length: number; has_toll: boolean };
   /** Encoded polyline, precision 6. */
   shape: string;
-  maneuvers: { street_names?: string[]; length: number }[];
 }
 
 export interface ValhallaClient {
@@ -46,17 +50,17 @@ export function createValhallaClient(graphDirectory: string): ValhallaClient {
           lon: lng,
           minimum_reachability: minReachability,
         })),
-        costing: 'motorcycle',
+        costing: 'auto',
         costing_options: {
-          motorcycle: { ...COSTING_OPTIONS, exclude_tolls: excludesPrivateRoads },
+          auto: { ...COSTING_OPTIONS, exclude_tolls: excludesPrivateRoads },
         },
-        directions_type: 'maneuvers',
+        directions_type: 'none',
       });
       return trip.legs[0];
     },
 
     async hasRoadNearby({ lat, lng }) {
-      const matches = await actor.locate({ locations: [{ lat, lon: lng }], costing: 'motorcycle' });
+      const matches = await actor.locate({ locations: [{ lat, lon: lng }], costing: 'auto' });
       return matches[0].edges?.length > 0;
     },
   };

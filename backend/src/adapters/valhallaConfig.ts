@@ -29,8 +29,14 @@ const UNUSED_ACTION_LIMITS = {
 export function createValhallaConfig(graphDirectory: string): ValhallaConfig {
   return {
     logging: { type: '' },
-    // The hierarchy prunes minor roads from long searches, which would miss the shortest route.
-    mjolnir: { tile_dir: graphDirectory, hierarchy: false, shortcuts: false },
+    mjolnir: {
+      tile_dir: graphDirectory,
+      // The hierarchy prunes minor roads from long searches, which would miss the shortest route.
+      hierarchy: false,
+      shortcuts: false,
+      // No node has the tag, so every road has the same density, and a metre costs the same.
+      data_processing: { use_urban_tag: true },
+    },
     loki: {
       actions: ['route', 'locate'],
       service_defaults: {
@@ -45,10 +51,11 @@ export function createValhallaConfig(graphDirectory: string): ValhallaConfig {
         mvt_cache_min_zoom: 11,
       },
     },
-    thor: {},
+    // The heuristic never overestimates, so the search need not go on past the best connection.
+    thor: { bidirectional_astar: { threshold_delta: 0 } },
     meili: { default: { breakage_distance: 2000 } },
     service_limits: {
-      motorcycle: {
+      auto: {
         max_distance: 5_000_000,
         max_locations: 2,
         max_matrix_distance: 0,

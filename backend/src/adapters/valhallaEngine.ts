@@ -7,6 +7,7 @@ import {
 
 import { METERS_PER_KM } from '../services/fares';
 import { ApiError } from '../utils/apiError';
+import { listMainRoads, readRoadNames, type RoadNames } from './roadNames';
 import type { RoutingEngine } from './routingEngine';
 import { addRoutingQueue } from './routingQueue';
 import {
@@ -29,18 +30,20 @@ const SHAPE_SCALE = 10;
 /** @param graphDirectory The result of `importMap`. */
 export async function createValhallaEngine(graphDirectory: string): Promise<RoutingEngine> {
   const client = createValhallaClient(graphDirectory);
+  const roadNames = await readRoadNames(graphDirectory);
   return addRoutingQueue({
-    findRoute: (pickup, dropoff) => findRoute(client, { pickup, dropoff }),
+    findRoute: async (pickup, dropoff) =>
+      convertToRoute(await requireTrip(client, { pickup, dropoff }), roadNames),
   });
 }
 
-async function findRoute(client: ValhallaClient, query: TripQuery): Promise<Route> {
+async function requireTrip(client: ValhallaClient, query: TripQuery): Promise<ValhallaTrip> {
   // A pin's nearest road can belong to a separate network, or be cut off by turn restrictions.
   const trip =
     (await findLegalTrip(client, query)) ??
     (await findLegalTrip(client, { ...query, minReachability: RETRY_MIN_REACHABILITY }));
   if (!trip) throw new ApiError(502, 'routing_failed', 'No legal path connects pickup and dropoff');
-  return convertToRoute(trip);
+  return trip;
 }
 
 async function findLegalTrip(
@@ -70,7 +73,7 @@ async function findTrip(
   }
 }
 
-function convertToRoute({ summary, shape, maneuvers }: ValhallaTrip): Route {
+function convertToRoute({ summary, shape }: ValhallaTrip, roadNames: RoadNames): Route {
   const routeMeters = Math.round(summary.length * METERS_PER_KM);
   const path = decodePolyline(shape).map(({ lat, lng }) => ({
     lat: lat / SHAPE_SCALE,
@@ -80,19 +83,6 @@ function convertToRoute({ summary, shape, maneuvers }: ValhallaTrip): Route {
     routeMeters,
     routePolyline: encodePolyline(path),
     durationSeconds: Math.round(routeMeters / AVERAGE_METERS_PER_SECOND),
-    viaRoads: listMainRoads(maneuvers),
+    viaRoads: listMainRoads(roadNames, path),
   };
-}
-
-/** Returns the names that cover the most distance, in travel order. */
-function listMainRoads(maneuvers: ValhallaTrip['maneuvers']): string[] {
-  const lengthsByName = new Map<string, number>();
-  for (const { street_names: [name] = [], length } of maneuvers) {
-    if (name && length > 0) lengthsByName.set(name, (lengthsByName.get(name) ?? 0) + length);
-  }
-  const roads = [...lengthsByName].map(([name, length]) => ({ name, length }));
-  const longestRoads = roads
-    .toSorted((first, second) => second.length - first.length)
-    .slice(0, MAX_VIA_ROAD_COUNT);
-  return roads.filter((road) => longestRoads.includes(road)).map((road) => road.name);
 }

@@ -11,11 +11,10 @@ import { MapDataError } from './mapDataError';
 import { importPlaces } from './places/importPlaces';
 import { hashMapData, readMapData } from './readMapData';
 import { buildGraph } from './roads/buildGraph';
-import { createGraphInput } from './roads/graphInput';
 import { selectUsableEdges } from './roads/usableEdges';
 
 /** Increment this when the same input must give a different graph or different rows. */
-const IMPORT_FORMAT_VERSION = 2;
+const IMPORT_FORMAT_VERSION = 1;
 
 export interface MapImportOptions {
   database: Pool;
@@ -50,7 +49,7 @@ export async function importMap({
         );
       }
       logger.info(`Map import: building the graph of ${edges.length} road segments`);
-      await buildGraph(createGraphInput(edges, extract), graphDirectory);
+      await buildGraph(edges, extract, graphDirectory);
     }
     if (hasRows) return;
 

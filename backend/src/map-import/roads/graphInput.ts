@@ -1,3 +1,4 @@
+import { roundCoordinate } from '../../adapters/roadNames';
 import type { OsmExtract, OsmNode, OsmTags, OsmWay } from '../osmExtract';
 import { getNodeAccess } from './accessRules';
 import type { RoadEdge } from './roadEdges';
@@ -23,10 +24,9 @@ export function createGraphInput(edges: RoadEdge[], extract: OsmExtract): OsmExt
   return { nodes: createNodes(edges), ways, relations };
 }
 
-function getTags({ way, isOneWay, isPrivate }: RoadEdge): OsmTags {
+function getTags({ isOneWay, isPrivate }: RoadEdge): OsmTags {
   return {
-    highway: 'residential',
-    name: way.tags.name ?? '',
+    highway: 'service',
     oneway: isOneWay ? 'yes' : 'no',
     // Toll is a flag that Valhalla reports and can exclude, which `destination` is not.
     ...(isPrivate && { access: 'destination', toll: 'yes' }),
@@ -42,7 +42,12 @@ function createNodes(edges: RoadEdge[]): Map<number, OsmNode> {
     const access = getNodeAccess(node.tags);
     // A private gate between two public roads serves no address, so no trip needs it.
     const isOpen = access === 'public' || (access === 'private' && privateNodes.has(node));
-    nodes.set(node.id, { ...node, tags: isOpen ? OPEN_NODE_TAGS : CLOSED_NODE_TAGS });
+    nodes.set(node.id, {
+      id: node.id,
+      lat: roundCoordinate(node.lat),
+      lng: roundCoordinate(node.lng),
+      tags: isOpen ? OPEN_NODE_TAGS : CLOSED_NODE_TAGS,
+    });
   }
   return nodes;
 }

@@ -1,0 +1,71 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { measureDistanceMeters, type Coordinates } from '@jekpas/contracts';
+
+const FILE_NAME = 'road-names.json';
+const MAX_MAIN_ROAD_COUNT = 3;
+const MICRODEGREES_PER_DEGREE = 1e6;
+/** Two values below this fit one number. Keys repeat only every 33 degrees. */
+const KEY_PART_RANGE = 2 ** 26;
+
+/**
+ * The name of the road that each line segment belongs to. Valhalla's own directions are no
+ * substitute: they drop the name of a road that continues straight on from another.
+ */
+export type RoadNames = Map<number, string>;
+
+interface NamedRoad {
+  name: string;
+  path: Coordinates[];
+}
+
+function convertToMicrodegrees(degrees: number): number {
+  return Math.round(degrees * MICRODEGREES_PER_DEGREE);
+}
+
+/** Valhalla returns six decimals, so a graph with no more than that comes back unchanged. */
+export function roundCoordinate(degrees: number): number {
+  return convertToMicrodegrees(degrees) / MICRODEGREES_PER_DEGREE;
+}
+
+/** The same for both directions of travel. */
+function getSegmentKey(from: Coordinates, to: Coordinates): number {
+  const latSum = convertToMicrodegrees(from.lat) + convertToMicrodegrees(to.lat);
+  const lngSum = convertToMicrodegrees(from.lng) + convertToMicrodegrees(to.lng);
+  return (latSum % KEY_PART_RANGE) * KEY_PART_RANGE + (lngSum % KEY_PART_RANGE);
+}
+
+function listSegments(path: Coordinates[]): [from: Coordinates, to: Coordinates][] {
+  return path.slice(1).map((to, index) => [path[index] ?? to, to]);
+}
+
+export async function writeRoadNames(graphDirectory: string, roads: NamedRoad[]): Promise<void> {
+  const entries = roads.map(({ name, path }) => [
+    name,
+    listSegments(path).map(([from, to]) => getSegmentKey(from, to)),
+  ]);
+  await writeFile(join(graphDirectory, FILE_NAME), JSON.stringify(entries));
+}
+
+export async function readRoadNames(graphDirectory: string): Promise<RoadNames> {
+  const entries: [name: string, keys: number[]][] = JSON.parse(
+    await readFile(join(graphDirectory, FILE_NAME), 'utf8'),
+  );
+  return new Map(entries.flatMap(([name, keys]) => keys.map((key) => [key, name])));
+}
+
+/** Returns the names that cover the most of `path`, in travel order. A partial segment has none. */
+export function listMainRoads(roadNames: RoadNames, path: Coordinates[]): string[] {
+  const metersByName = new Map<string, number>();
+  for (const [from, to] of listSegments(path)) {
+    const name = roadNames.get(getSegmentKey(from, to));
+    if (name)
+      metersByName.set(name, (metersByName.get(name) ?? 0) + measureDistanceMeters(from, to));
+  }
+  const roads = [...metersByName].map(([name, meters]) => ({ name, meters }));
+  const longestRoads = roads
+    .toSorted((first, second) => second.meters - first.meters)
+    .slice(0, MAX_MAIN_ROAD_COUNT);
+  return roads.filter((road) => longestRoads.includes(road)).map((road) => road.name);
+}
