@@ -1,10 +1,12 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { measureDistanceMeters, type Coordinates } from '@jekpas/contracts';
+import type { Coordinates } from '@jekpas/contracts';
 
 const FILE_NAME = 'road-names.json';
 const MAX_MAIN_ROAD_COUNT = 3;
+/** About 20 m. Shorter segments, mostly bends and junctions, are many and decide nothing. */
+const MIN_SEGMENT_DEGREES = 0.0002;
 const MICRODEGREES_PER_DEGREE = 1e6;
 /** Two values below this fit one number. Keys repeat only every 33 degrees. */
 const KEY_PART_RANGE = 2 ** 26;
@@ -57,15 +59,16 @@ export async function readRoadNames(graphDirectory: string): Promise<RoadNames> 
 
 /** Returns the names that cover the most of `path`, in travel order. A partial segment has none. */
 export function listMainRoads(roadNames: RoadNames, path: Coordinates[]): string[] {
-  const metersByName = new Map<string, number>();
+  const lengthsByName = new Map<string, number>();
   for (const [from, to] of listSegments(path)) {
-    const name = roadNames.get(getSegmentKey(from, to));
-    if (name)
-      metersByName.set(name, (metersByName.get(name) ?? 0) + measureDistanceMeters(from, to));
+    // Near the equator, degrees compare as well as metres do.
+    const length = Math.sqrt((to.lat - from.lat) ** 2 + (to.lng - from.lng) ** 2);
+    const name = length >= MIN_SEGMENT_DEGREES && roadNames.get(getSegmentKey(from, to));
+    if (name) lengthsByName.set(name, (lengthsByName.get(name) ?? 0) + length);
   }
-  const roads = [...metersByName].map(([name, meters]) => ({ name, meters }));
+  const roads = [...lengthsByName].map(([name, length]) => ({ name, length }));
   const longestRoads = roads
-    .toSorted((first, second) => second.meters - first.meters)
+    .toSorted((first, second) => second.length - first.length)
     .slice(0, MAX_MAIN_ROAD_COUNT);
   return roads.filter((road) => longestRoads.includes(road)).map((road) => road.name);
 }

@@ -24,12 +24,11 @@ export interface TokenFilter {
 const SIMILAR_TERMS_PER_TOKEN = 40;
 const CANDIDATES_PER_ORDERING = 50;
 
-/** Returns the indexed terms that share the most trigrams with each of `texts`. */
-export async function findSimilarTerms(database: Queryable, texts: string[]): Promise<string[]> {
+/** Returns the indexed terms that share the most trigrams with `text`. */
+export async function findSimilarTerms(database: Queryable, text: string): Promise<string[]> {
   const { rows } = await database.query<{ term: string }>(
-    `SELECT DISTINCT term FROM unnest($1::text[]) AS token,
-       LATERAL (SELECT term FROM search_terms ORDER BY term <-> token LIMIT $2) AS nearest`,
-    [texts, SIMILAR_TERMS_PER_TOKEN],
+    'SELECT term FROM search_terms ORDER BY term <-> $1 LIMIT $2',
+    [text, SIMILAR_TERMS_PER_TOKEN],
   );
   return rows.map(({ term }) => term);
 }
@@ -49,6 +48,16 @@ function buildCandidateQuery(filters: TokenFilter[]): string {
     : filters.map(buildLooseQuery).join(' & ');
 }
 
+/** SQL for the score of one token. $2, $3 and $4 are arrays with an element for each token. */
+function buildTokenScore(_filter: TokenFilter, index: number): string {
+  const subscript = index + 1;
+  return `($4::float8[])[${subscript}] * CASE
+    WHEN terms @@ ($2::tsquery[])[${subscript}] THEN 5
+    WHEN terms @@ ($3::tsquery[])[${subscript}] THEN 4
+    WHEN address_terms @@ ($3::tsquery[])[${subscript}] THEN 3
+    ELSE 0 END`;
+}
+
 /** Of the places that match the most tokens, returns the nearest and the shortest named. */
 export async function findSearchCandidates(
   database: Queryable,
@@ -60,13 +69,7 @@ export async function findSearchCandidates(
     `WITH matches AS (
        SELECT osm_id, length(label) AS label_length,
          position <-> ST_Point($6, $7, 4326) AS distance,
-         (SELECT sum(weight * CASE
-            WHEN terms @@ exact_query THEN 5
-            WHEN terms @@ loose_query THEN 4
-            WHEN address_terms @@ loose_query THEN 3
-            ELSE 0 END)
-          FROM unnest($2::tsquery[], $3::tsquery[], $4::float8[])
-            AS filters (exact_query, loose_query, weight)) AS score
+         ${filters.map(buildTokenScore).join(' + ')} AS score
        FROM places
        WHERE terms @@ $1::tsquery AND ($5 = 'places' OR is_school)
      )

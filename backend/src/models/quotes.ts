@@ -1,20 +1,25 @@
 import type { Quote } from '@jekpas/contracts';
 
+import { createBatchQuery } from './batchQuery';
 import type { Queryable } from './transaction';
 
-/** Stores nothing for a customer whose account was deleted while the route was being calculated. */
-export async function insertQuote(
-  database: Queryable,
-  userId: string,
-  quote: Quote,
-): Promise<void> {
-  await database.query({
-    name: 'insert_quote',
-    text: `INSERT INTO quotes (id, user_id, expires_at, content)
-           SELECT $1, id, $3, $4 FROM users WHERE id = $2 AND deleted_at IS NULL FOR SHARE`,
-    values: [quote.id, userId, quote.expiresAt, quote],
-  });
+interface NewQuote {
+  userId: string;
+  quote: Quote;
 }
+
+/** Stores nothing for a customer whose account was deleted while the route was being calculated. */
+export const insertQuote = createBatchQuery(async (database, inputs: readonly NewQuote[]) => {
+  await database.query({
+    name: 'insert_quotes',
+    text: `INSERT INTO quotes (id, user_id, expires_at, content)
+           SELECT (quote->>'id')::uuid, "userId", (quote->>'expiresAt')::timestamptz, quote
+           FROM json_to_recordset($1) AS inputs ("userId" uuid, quote json)
+           WHERE EXISTS (SELECT FROM users WHERE id = "userId" AND deleted_at IS NULL FOR SHARE)`,
+    values: [JSON.stringify(inputs)],
+  });
+  return inputs.map(({ quote }) => quote);
+});
 
 /** Also returns an expired quote, until `deleteQuotesExpiredBefore` removes it. */
 export async function findQuote(

@@ -1,12 +1,8 @@
-import type { Coordinates, ServiceArea } from '@jekpas/contracts';
+import type { ServiceArea } from '@jekpas/contracts';
 
 import type { Queryable, Transaction } from './transaction';
 
 export type ServiceAreaInput = Omit<ServiceArea, 'id' | 'center'>;
-
-export interface TripCoverage extends Pick<ServiceArea, 'cashAllowed' | 'maxKm'> {
-  isDropoffCovered: boolean;
-}
 
 export async function findServiceAreas(database: Queryable): Promise<ServiceArea[]> {
   const { rows } = await database.query<ServiceArea>(
@@ -17,27 +13,6 @@ export async function findServiceAreas(database: Queryable): Promise<ServiceArea
      ORDER BY sequence_number`,
   );
   return rows;
-}
-
-/** Returns the rules of the pickup's area, or undefined if no area covers the pickup. */
-export async function findTripCoverage(
-  database: Queryable,
-  pickup: Coordinates,
-  dropoff: Coordinates,
-): Promise<TripCoverage | undefined> {
-  const { rows } = await database.query<TripCoverage>({
-    name: 'find_trip_coverage',
-    text: `SELECT cash_allowed AS "cashAllowed", max_km AS "maxKm",
-                  EXISTS (
-                    SELECT FROM service_areas WHERE ST_Intersects(polygon, ST_Point($3, $4, 4326))
-                  ) AS "isDropoffCovered"
-           FROM service_areas
-           WHERE ST_Intersects(polygon, ST_Point($1, $2, 4326))
-           ORDER BY sequence_number
-           LIMIT 1`,
-    values: [pickup.lng, pickup.lat, dropoff.lng, dropoff.lat],
-  });
-  return rows[0];
 }
 
 export async function replaceServiceAreas(

@@ -1,4 +1,5 @@
 import { generateBearerToken, hashToken } from '../utils/tokens';
+import { createBatchQuery } from './batchQuery';
 import type { Queryable } from './transaction';
 
 /** Returns the new session's token. Only its hash is stored. */
@@ -15,17 +16,15 @@ export async function insertSession(
   return token;
 }
 
-export async function findSessionUserId(
-  database: Queryable,
-  token: string,
-): Promise<string | undefined> {
-  const { rows } = await database.query<{ userId: string }>({
-    name: 'find_session_user_id',
-    text: 'SELECT user_id AS "userId" FROM sessions WHERE token_hash = $1',
-    values: [hashToken(token)],
+export const findSessionUserId = createBatchQuery(async (database, tokens: readonly string[]) => {
+  const { rows } = await database.query<{ userId: string | null }>({
+    name: 'find_session_user_ids',
+    text: `SELECT (SELECT user_id FROM sessions WHERE token_hash = hash) AS "userId"
+           FROM unnest($1::bytea[]) WITH ORDINALITY AS tokens (hash, index) ORDER BY index`,
+    values: [tokens.map(hashToken)],
   });
-  return rows[0]?.userId;
-}
+  return rows.map(({ userId }) => userId);
+});
 
 export async function deleteSession(database: Queryable, token: string): Promise<void> {
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(token)]);

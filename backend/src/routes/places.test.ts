@@ -45,6 +45,7 @@ describe('GET /places', () => {
     ['pasr kembnag', 'Pasar Kembang Baru'],
     ['  KEMBANG   pasar ', 'Pasar Kembang Baru'],
     ['jl.diponegoro no. 12', 'Jalan Diponegoro'],
+    ['Gg. Mawar I No.3, Kec. Kembang, Kota Baru 60281', 'Gang Mawar I'],
     ['gg mawar 2', 'Gang Mawar II'],
     ['rs sutomo', 'Rumah Sakit Dr. Soetomo'],
     ['smpn1', 'SMP Negeri 1'],

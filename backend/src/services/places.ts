@@ -10,7 +10,7 @@ import {
 
 import type { Dependencies } from '../dependencies';
 import { findNearestPlaces, findSurroundings, type StoredPlace } from '../models/places';
-import { findSearchCandidates, findSimilarTerms, type SearchScope } from '../models/placeSearch';
+import { findSearchCandidates, type SearchScope } from '../models/placeSearch';
 import { findSchoolsByOsmIds } from '../models/schools';
 import {
   buildQueryTokens,
@@ -19,6 +19,7 @@ import {
   tokenizeQuery,
 } from './search/queryTokens';
 import { rankCandidates } from './search/rankCandidates';
+import { listSimilarTerms } from './search/similarTerms';
 
 const MAX_SEARCH_RESULTS = 15;
 const MAX_NEARBY_RESULTS = 12;
@@ -46,7 +47,7 @@ async function findMatches(
   if (texts.length === 0) return [];
 
   const position = getPosition(query);
-  const similarTerms = await findSimilarTerms(database, texts.filter(isCorrectable));
+  const similarTerms = await listSimilarTerms(database, texts.filter(isCorrectable));
   const tokens = buildQueryTokens(texts, similarTerms);
   const filters = tokens.map((token) => ({
     prefix: token.text,

@@ -39,8 +39,7 @@ export async function createQuote(
     ...calculateFare(TARIFFS[service], route.routeMeters),
     payMethods: cashAllowed ? ['qris', 'cash'] : ['qris'],
   };
-  await insertQuote(dependencies.database, userId, quote);
-  return quote;
+  return insertQuote(dependencies.database, { userId, quote });
 }
 
 export async function deleteExpiredQuotes({ database, clock }: Dependencies): Promise<void> {

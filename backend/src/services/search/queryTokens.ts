@@ -20,9 +20,12 @@ const MIN_ONE_EDIT_LENGTH = 4;
 const MIN_TWO_EDITS_LENGTH = 8;
 /** The map has no house numbers, and "No. 12" must not find the street numbered XII. */
 const HOUSE_NUMBER_PATTERN = /[\s,]+(no|nomor|rt)[\s.]*\d+[a-z]?([\s/,]*(rw[\s.]*|\/)\d+)?/gi;
+/** A pasted address ends with its district, city and province, which no name contains. */
+const REGION_SUFFIX_PATTERN = /,\s*(kec|kecamatan|kel|kelurahan|kab|kabupaten|kota)\b.*/is;
 
 export function tokenizeQuery(query: string): string[] {
-  return tokenizeText(query.replace(HOUSE_NUMBER_PATTERN, ' ')).slice(0, MAX_TOKEN_COUNT);
+  const name = query.replace(REGION_SUFFIX_PATTERN, '').replace(HOUSE_NUMBER_PATTERN, ' ');
+  return tokenizeText(name).slice(0, MAX_TOKEN_COUNT);
 }
 
 export function isCorrectable(text: string): boolean {
