@@ -65,13 +65,14 @@ export async function findSearchCandidates(
   scope: SearchScope,
   position?: Coordinates,
 ): Promise<SearchCandidate[]> {
+  // The subquery hides $1 from the planner, which overestimates prefixes and would skip the index.
   const { rows } = await database.query<SearchCandidate>(
     `WITH matches AS (
        SELECT osm_id, length(label) AS label_length,
-         position <-> ST_Point($6, $7, 4326) AS distance,
+         position <#> ST_Point($6, $7, 4326) AS distance,
          ${filters.map(buildTokenScore).join(' + ')} AS score
        FROM places
-       WHERE terms @@ $1::tsquery AND ($5 = 'places' OR is_school)
+       WHERE terms @@ (SELECT $1::tsquery) AND ($5 = 'places' OR is_school)
      )
      SELECT ${PLACE_COLUMNS}, alternative_names AS "alternativeNames",
        keyword_terms AS "keywordTerms", tsvector_to_array(address_terms) AS "addressTerms"

@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import { isNumeral, ROMAN_NUMERALS, tokenizeText } from './tokenize';
 import { expandAlias, FULL_FORMS } from './vocabulary';
 
@@ -45,10 +47,17 @@ export function joinWords(first?: string, second?: string): string | undefined {
   return STREET_TYPES.includes(first) ? undefined : tokenizeText(first + second)[0];
 }
 
-/** Lists every term by which `name` is found, so that a query itself needs no expansion. */
-export function analyzeName(name: string): AnalyzedName {
+function buildAnalysis(name: string): AnalyzedName {
   const words = tokenizeText(name).flatMap(expandAlias).map(convertRomanNumeral);
   return { words, terms: [...words.flatMap(listWordTerms), ...listAliasTerms(words)] };
+}
+
+// A street's name recurs on each of its ways, and a candidate on each keystroke.
+const analysisCache = new LRUCache<string, AnalyzedName>({ max: 5000, memoMethod: buildAnalysis });
+
+/** Lists every term by which `name` is found, so that a query itself needs no expansion. */
+export function analyzeName(name: string): AnalyzedName {
+  return analysisCache.memo(name);
 }
 
 export function listSearchTerms(names: string[]): string[] {
