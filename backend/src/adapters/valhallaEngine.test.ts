@@ -78,7 +78,8 @@ describe('gates and turns', () => {
   it.each([
     [{ barrier: 'gate' }, DIRECT_METERS],
     [{ barrier: 'gate', access: 'private' }, DETOUR_METERS],
-    [{ barrier: 'bollard', motorcycle: 'yes' }, DIRECT_METERS],
+    [{ barrier: 'bollard' }, DIRECT_METERS],
+    [{ barrier: 'motorcycle_barrier' }, DETOUR_METERS],
   ])('with %j on the shortcut, travels %d m', async (tags, expectedMeters) => {
     expect(await measureRoute({ nodes: { M: [200, 0, tags] } })).toBe(expectedMeters);
   });

@@ -46,10 +46,21 @@ function isSameTrip(a: TripEnds, b: TripEnds): boolean {
 /** `trips` are newest first, so each group is centred on its most recent trip. */
 function groupTrips(trips: TripEnds[]): TripGroup[] {
   const groups: TripGroup[] = [];
+  // A match lies in the pickup's own band of latitude or in an adjacent one.
+  const groupsByBand = new Map<number, TripGroup[]>();
+  const getGroups = (band: number): TripGroup[] => groupsByBand.get(band) ?? [];
+
   for (const trip of trips) {
-    const group = groups.find(({ lastTrip }) => isSameTrip(lastTrip, trip));
-    if (group) group.tripCount += 1;
-    else groups.push({ lastTrip: trip, tripCount: 1 });
+    const band = Math.floor(trip.pickupLat / MATCH_BOUND_DEGREES);
+    const findGroup = (offset: number): TripGroup | undefined =>
+      getGroups(band + offset).find(({ lastTrip }) => isSameTrip(lastTrip, trip));
+    let group = findGroup(0) ?? findGroup(-1) ?? findGroup(1);
+    if (!group) {
+      group = { lastTrip: trip, tripCount: 0 };
+      groups.push(group);
+      groupsByBand.set(band, [...getGroups(band), group]);
+    }
+    group.tripCount += 1;
   }
   return groups;
 }

@@ -16,8 +16,9 @@ const STREET_PATTERN =
   /^((trunk|primary|secondary|tertiary)(_link)?|unclassified|residential|living_street|service|road|track)$/;
 const PATH_PATTERN = /^(path|footway|pedestrian|cycleway|bridleway)$/;
 const MOTORWAY_PATTERN = /^motorway(_link)?$/;
+// A bollard is not among them: it stops cars and lets motorcycles through.
 const FIXED_BARRIER_PATTERN =
-  /^(bollard|block|chain|bar|fence|wall|debris|(jersey|cycle|motorcycle)_barrier|kissing_gate|(turn)?stile)$/;
+  /^(block|chain|bar|fence|wall|debris|(jersey|cycle|motorcycle)_barrier|kissing_gate|(turn)?stile)$/;
 
 export function getWayAccess(tags: OsmTags): Access {
   const { highway = '', toll, area } = tags;
