@@ -66,6 +66,60 @@ test('a cash delivery runs from Book to its rating', async ({ app, customer, par
   });
 });
 
+test('a point that is changed from Booking keeps the notes and reaches the order', async ({
+  app,
+  customer,
+}) => {
+  await app.open(customer);
+  await app.chooseDestination('ride', market.label);
+  await app.fillField('Landmark for your partner', 'Pagar hijau');
+  await app.pressButton('Confirm pickup');
+
+  await app.pressButton('Change destination');
+  await app.searchPlace(LANDMARKS.postOffice.label);
+  await app.fillField('Landmark for your partner', 'Pintu samping');
+  await app.pressButton('Confirm destination');
+  await app.pressButton('Book ride');
+
+  await app.getButton('Save QR').waitFor();
+  expect(await getActiveOrder(customer)).toMatchObject({
+    pickup: { landmarkNote: 'Pagar hijau' },
+    dropoff: { label: LANDMARKS.postOffice.label, landmarkNote: 'Pintu samping' },
+  });
+});
+
+test('an edited address appears in the list of saved addresses', async ({ app, customer }) => {
+  await customer.post('/addresses', { name: 'Kos', place: home });
+  await app.open(customer);
+  await app.openTab('Account');
+  await app.pressButton('Saved addresses');
+  await app.pressButton('Kos');
+
+  await app.fillField('Landmark for your partner', 'Kamar 4');
+  await app.pressButton('Continue');
+  await app.pressButton('Save');
+
+  await expect(app.getButton('Kos')).toContainText('Kamar 4');
+});
+
+test('the Shared Trip page requests nothing from another origin', async ({
+  page,
+  server,
+  customer,
+  partner,
+}) => {
+  const order = await createOrder(customer, TO_MARKET);
+  await acceptOrder(partner, order.id);
+  await sendPosition(partner, order.id, home);
+  const origins = new Set();
+  page.on('request', (request) => origins.add(new URL(request.url()).origin));
+
+  await page.goto((await customer.post(`/orders/${order.id}/share`)).body.url);
+  await page.locator('#map[aria-busy=false]').waitFor();
+
+  expect([...origins]).toEqual([server.url]);
+});
+
 test('the partner receives a chat message without the phone number in it', async ({
   app,
   customer,

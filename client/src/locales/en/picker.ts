@@ -8,7 +8,7 @@ export const picker = {
   noteLabel: 'Landmark for your partner',
   notePlaceholder: 'e.g. green gate, next to the mosque',
   outsideArea: 'Move the pin into our service area.',
-  showArea: 'Go to {{name}}',
+  showArea: 'Show the nearest service area',
   useMyLocation: 'Use my location',
   positionUnknown: "GPS hasn't found you yet. Try again, or move the pin.",
   chooseOnMap: 'Choose on the map',

@@ -10,7 +10,7 @@ export const picker: typeof en.picker = {
   noteLabel: 'Patokan untuk mitra',
   notePlaceholder: 'Misalnya: pagar hijau, samping masjid',
   outsideArea: 'Geser pin ke area layanan kami.',
-  showArea: 'Ke area {{name}}',
+  showArea: 'Lihat area layanan terdekat',
   useMyLocation: 'Pakai lokasi saya',
   positionUnknown: 'GPS belum menemukan lokasimu. Coba lagi atau geser pin.',
   chooseOnMap: 'Pilih lewat peta',

@@ -27,7 +27,7 @@ export function OutsideAreaNotice({ position, onShowArea }: OutsideAreaNoticePro
       message={t('picker.outsideArea')}
       action={
         nearestArea && {
-          label: t('picker.showArea', { name: nearestArea.name }),
+          label: t('picker.showArea'),
           onPress: () => onShowArea(nearestArea.center),
         }
       }

@@ -9,17 +9,19 @@ import { Notice } from '../../components/Notice';
 import { useHasPassed } from '../../hooks/useDeadline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../utils/formatters';
+import { isOrderActive } from '../../utils/orders';
 
 /** Says that the trip on screen is not live, and how old the partner's position is. */
 export function ConnectionNotice({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const isOnline = useIsOnline();
+  // The socket stays open after the order has ended, because its refund comes later.
   const isDisconnected =
     useTopicSocket({ type: 'order', id: order.id }) === 'disconnected' || !isOnline;
   const location = usePartnerLocation(order);
   const isLocationStale = useHasPassed(location && Date.parse(location.at) + STALE_LOCATION_AGE_MS);
-  if (!isDisconnected && !isLocationStale) return null;
+  if (!isOrderActive(order) || (!isDisconnected && !isLocationStale)) return null;
 
   return (
     <Notice

@@ -94,7 +94,7 @@ function TripView({ order }: { order: Order }): ReactElement {
         footer={renderAction()}
       >
         <TripStatus order={order} />
-        {isOrderActive(order) && <ConnectionNotice order={order} />}
+        <ConnectionNotice order={order} />
         {isOrderActive(order) && <PartnerCard order={order} />}
         <FareSummaryRow order={order} onPress={() => openSheet('details')} />
       </MapPage>

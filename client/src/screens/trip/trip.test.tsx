@@ -120,6 +120,24 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it('shows a refund that is confirmed after the order has left the active ones', async () => {
+  api.onGet('/orders/order-1').reply(200, buildOrder({ status: 'cancelled', payStatus: 'paid' }));
+  await openScreen('Trip', { orderId: 'order-1' });
+  api
+    .onGet('/orders/order-1')
+    .reply(200, buildOrder({ status: 'cancelled', payStatus: 'refunded' }));
+
+  await runAction(() =>
+    getSocket('order-1').receiveEvent({
+      type: 'order.status',
+      status: 'cancelled',
+      payStatus: 'refunded',
+    }),
+  );
+
+  expect(screen.getByText('Refunded')).toBeOnTheScreen();
+});
+
 it("passes the server's link to the share sheet", async () => {
   api.onPost('/orders/order-1/share').reply(200, { url: 'https://jekpas.test/trip/abc' });
   await openTrip();
