@@ -63,6 +63,14 @@ export const test = base.extend<Fixtures>({
   async captureScreen({ page, context, profile }, use, { project }) {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: profile.insets });
+    // The browser has no text size setting, so the style sheet's sizes are scaled instead.
+    await page.route('**/css/web-*.css', async (route) => {
+      const css = await (await route.fetch()).text();
+      const body = css.replace(/(?<=font-size:|line-height:)\d+(?=px)/g, (size) =>
+        String(Number(size) * (project.metadata.fontScale ?? 1)),
+      );
+      await route.fulfill({ body, contentType: 'text/css' });
+    });
     await use(async (name) => {
       await page.waitForTimeout(TRANSITION_DURATION_MS);
       await expect(
