@@ -19,7 +19,7 @@ export interface MapData {
   extract: OsmExtract;
 }
 
-export function getMapPaths(mapDataDirectory: string): { extractPath: string; areasPath: string } {
+function getMapPaths(mapDataDirectory: string): { extractPath: string; areasPath: string } {
   return {
     extractPath: resolve(mapDataDirectory, 'map.osm.pbf'),
     areasPath: resolve(mapDataDirectory, 'service-areas.geojson'),

@@ -52,7 +52,7 @@ export function calculateDeadline(status: OrderStatus, now: Date): Date | null {
   return timeoutMs ? addMilliseconds(now, timeoutMs) : null;
 }
 
-export function isOverdue({ deadlineAt }: OrderState, time: Date): boolean {
+function isOverdue({ deadlineAt }: OrderState, time: Date): boolean {
   return deadlineAt !== null && time >= deadlineAt;
 }
 

@@ -7,8 +7,6 @@ import { buildMapShape } from './mapShapes';
 import { listFeatures } from './osmFeatures';
 import { buildPlacePart, findCityName } from './placeParts';
 
-export type { PlaceCounts };
-
 /** Replaces the places, streets and tile shapes with those of `extract`, and updates the schools. */
 export async function importPlaces(
   transaction: Transaction,
