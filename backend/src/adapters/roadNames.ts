@@ -5,8 +5,8 @@ import type { Coordinates } from '@jekpas/contracts';
 
 const FILE_NAME = 'road-names.json';
 const MAX_MAIN_ROAD_COUNT = 3;
-/** About 20 m. Shorter segments, mostly bends and junctions, are many and decide nothing. */
-const MIN_SEGMENT_DEGREES = 0.0002;
+/** About 100 m. Near the equator, a degree is equally long in every direction. */
+const SAMPLE_SPACING_DEGREES = 0.0009;
 const MICRODEGREES_PER_DEGREE = 1e6;
 /** Two values below this fit one number. Keys repeat only every 33 degrees. */
 const KEY_PART_RANGE = 2 ** 26;
@@ -57,18 +57,20 @@ export async function readRoadNames(graphDirectory: string): Promise<RoadNames> 
   return new Map(entries.flatMap(([name, keys]) => keys.map((key) => [key, name])));
 }
 
-/** Returns the names that cover the most of `path`, in travel order. A partial segment has none. */
+/** Samples `path` and returns its most frequent names, in travel order. A partial segment has none. */
 export function listMainRoads(roadNames: RoadNames, path: Coordinates[]): string[] {
-  const lengthsByName = new Map<string, number>();
+  const sampleCounts = new Map<string, number>();
+  let unsampledLength = SAMPLE_SPACING_DEGREES / 2;
   for (const [from, to] of listSegments(path)) {
-    // Near the equator, degrees compare as well as metres do.
-    const length = Math.sqrt((to.lat - from.lat) ** 2 + (to.lng - from.lng) ** 2);
-    const name = length >= MIN_SEGMENT_DEGREES && roadNames.get(getSegmentKey(from, to));
-    if (name) lengthsByName.set(name, (lengthsByName.get(name) ?? 0) + length);
+    unsampledLength += Math.sqrt((to.lat - from.lat) ** 2 + (to.lng - from.lng) ** 2);
+    const sampleCount = Math.floor(unsampledLength / SAMPLE_SPACING_DEGREES);
+    unsampledLength -= sampleCount * SAMPLE_SPACING_DEGREES;
+    const name = sampleCount > 0 && roadNames.get(getSegmentKey(from, to));
+    if (name) sampleCounts.set(name, (sampleCounts.get(name) ?? 0) + sampleCount);
   }
-  const roads = [...lengthsByName].map(([name, length]) => ({ name, length }));
-  const longestRoads = roads
-    .toSorted((first, second) => second.length - first.length)
+  const roads = [...sampleCounts].map(([name, sampleCount]) => ({ name, sampleCount }));
+  const mainRoads = roads
+    .toSorted((first, second) => second.sampleCount - first.sampleCount)
     .slice(0, MAX_MAIN_ROAD_COUNT);
-  return roads.filter((road) => longestRoads.includes(road)).map((road) => road.name);
+  return roads.filter((road) => mainRoads.includes(road)).map((road) => road.name);
 }
