@@ -3,6 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { COLORS, MAX_FONT_SCALE, type ColorName } from '../constants/theme';
 
+/** The two largest variants are legible already, and amounts in them must stay on one line. */
+const MAX_HEADLINE_SCALE = 1.1;
+
 const VARIANT_CLASSES = {
   display: 'font-extrabold text-[32px] leading-[40px] tracking-[-0.5px]',
   headline: 'font-extrabold text-[28px] leading-[36px] tracking-[-0.4px]',
@@ -32,7 +35,9 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        variant === 'display' || variant === 'headline' ? MAX_HEADLINE_SCALE : MAX_FONT_SCALE
+      }
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={{ color: COLORS[color], fontVariant: isTabular ? ['tabular-nums'] : undefined }}
       {...textProps}

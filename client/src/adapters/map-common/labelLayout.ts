@@ -47,14 +47,13 @@ function areWithinDistance(first: Box, second: Box, distance: number): boolean {
   );
 }
 
-/** The parts of the uncovered area where the picker draws its centre pin and its controls. */
+/** The parts of the uncovered area where the picker draws its centre pin and the map its credits. */
 function listReservedBoxes({ width, height, top, bottom }: MapFrame): Box[] {
   const centerY = (height + top - bottom) / 2;
   const pin = { left: width / 2 - 12, top: centerY - 46, width: 24, height: 46 };
   const pinCaption = { left: width / 2 - 50, top: centerY - 72, width: 100, height: 22 };
-  const locateButton = { left: width - 60, top: height - bottom - 72, width: 60, height: 72 };
   const credits = { left: 0, top: height - bottom - 16, width, height: 16 };
-  return [pin, pinCaption, locateButton, credits];
+  return [pin, pinCaption, credits];
 }
 
 /** Lays out the places of the uncovered area, skipping each one that would overlap an earlier one. */

@@ -63,15 +63,15 @@ export function ActivityScreen(): ReactElement {
           ))}
         </ScrollView>
       </View>
-      <QueryContent query={history} skeleton={<OrderCardSkeleton cardCount={3} />}>
-        {(orders) =>
-          orders.length === 0 ? (
-            emptyState
-          ) : (
-            <OrderList key={serviceGroup} orders={orders} history={history} />
-          )
-        }
-      </QueryContent>
+      {history.data?.length ? (
+        <OrderList key={serviceGroup} orders={history.data} history={history} />
+      ) : (
+        <ScrollView contentContainerClassName="grow">
+          <QueryContent query={history} skeleton={<OrderCardSkeleton cardCount={3} />}>
+            {() => emptyState}
+          </QueryContent>
+        </ScrollView>
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function FareSummaryRow({
         title={formatRupiah(order.total)}
         subtitle={joinDetails(t('order.fare.fixedFare'), formatDistance(order.routeMeters))}
         trailing={
-          <View className="-mx-1.5 flex-row items-center">
+          <View className="-mx-1.5 max-w-[46%] flex-row items-center">
             <PaymentBadge order={order} />
             <Icon name="chevron-right" color="subtle" />
           </View>
