@@ -4,7 +4,7 @@ import { COLORS, FONT_FAMILIES, RADII } from './src/constants/theme';
 
 export default {
   // Absolute, because the dev projects load this file from their own directories.
-  content: [`${__dirname}/src/**/*.{ts,tsx}`],
+  content: [`${__dirname}/src/**/*.{ts,tsx}`, `!${__dirname}/src/**/*.test.*`],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   darkMode: 'class',

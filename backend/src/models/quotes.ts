@@ -8,14 +8,18 @@ interface NewQuote {
   quote: Quote;
 }
 
-/** Stores nothing for a customer whose account was deleted while the route was being calculated. */
+/**
+ * Stores nothing for a customer whose account was deleted while the route was being calculated.
+ * It does not wait for the disk: the app recalculates a quote that a database crash has lost.
+ */
 export const insertQuote = createBatchQuery(async (database, inputs: readonly NewQuote[]) => {
   await database.query({
     name: 'insert_quotes',
     text: `INSERT INTO quotes (id, user_id, expires_at, content)
            SELECT (quote->>'id')::uuid, "userId", (quote->>'expiresAt')::timestamptz, quote
            FROM json_to_recordset($1) AS inputs ("userId" uuid, quote json)
-           WHERE EXISTS (SELECT FROM users WHERE id = "userId" AND deleted_at IS NULL FOR SHARE)`,
+           WHERE EXISTS (SELECT FROM users WHERE id = "userId" AND deleted_at IS NULL FOR SHARE)
+           RETURNING set_config('synchronous_commit', 'off', true)`,
     values: [JSON.stringify(inputs)],
   });
   return inputs.map(({ quote }) => quote);

@@ -9,7 +9,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import { COLORS } from '../../constants/theme';
 import { playImpactHaptic, playSuccessHaptic } from '../../utils/haptics';
@@ -72,8 +72,8 @@ export function HoldButton({ onComplete }: { onComplete: () => void }): ReactEle
       cancelable={false}
       className="items-center justify-center self-center"
     >
-      <View className="-rotate-90">
-        <Svg width={SIZE} height={SIZE}>
+      <Svg width={SIZE} height={SIZE}>
+        <G transform={`rotate(-90 ${RING.cx} ${RING.cy})`}>
           <Circle {...RING} stroke={COLORS['danger-tint']} />
           <AnimatedCircle
             {...RING}
@@ -81,8 +81,8 @@ export function HoldButton({ onComplete }: { onComplete: () => void }): ReactEle
             strokeDasharray={RING_LENGTH}
             animatedProps={ringProps}
           />
-        </Svg>
-      </View>
+        </G>
+      </Svg>
       <View className="absolute h-40 w-40 items-center justify-center rounded-full bg-danger">
         <Text variant="display" color="white" selectable={false}>
           SOS
