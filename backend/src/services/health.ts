@@ -2,7 +2,7 @@ import type { Dependencies } from '../dependencies';
 import { pingDatabase } from '../models/health';
 import { ApiError } from '../utils/apiError';
 
-/** The routing engine runs in this process and is checked at start-up, so only PostgreSQL is left. */
+/** The routing engine runs in this process and is loaded at start-up, so only PostgreSQL is left. */
 export async function checkHealth({ database, logger }: Dependencies): Promise<void> {
   try {
     await pingDatabase(database);
