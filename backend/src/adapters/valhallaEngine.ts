@@ -22,7 +22,6 @@ import {
 
 /** About 22 km/h: a motorcycle in city traffic, stops included. */
 const AVERAGE_METERS_PER_SECOND = 6;
-const MAX_VIA_ROAD_COUNT = 3;
 const RETRY_MIN_REACHABILITY = 500;
 /** Valhalla's shape has six decimals, and `decodePolyline` assumes five. */
 const SHAPE_SCALE = 10;
