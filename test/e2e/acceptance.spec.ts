@@ -243,7 +243,7 @@ test('12. Depart books a trip to the school of a child without a student ID', as
   partner,
 }) => {
   await app.open(customer);
-  await app.pressButton('School');
+  await app.pressButton('School Add a child');
   await app.fillField('Nickname', 'Dika');
   await app.fillField('Class', '4B');
   await app.pressButton('Choose a school');
