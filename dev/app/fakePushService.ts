@@ -1,18 +1,18 @@
 import type { PushMessage, PushService, PushTopic } from '@jekpas/client/src/adapters/pushService';
-import { apiClient } from '@jekpas/client/src/api/client';
-import type { Message, Order, Page } from '@jekpas/contracts';
+import { getItems, getJson } from '@jekpas/client/src/api/client';
+import type { Message, Order } from '@jekpas/contracts';
 
 const POLL_INTERVAL_MS = 2000;
 
 async function fetchThreadEvents(threadId: string): Promise<PushMessage[]> {
-  const { data } = await apiClient.get<Page<Message>>(`/threads/${threadId}/messages`);
-  return data.items.reverse().map((message) => ({ type: 'message.new', message }));
+  const messages = await getItems<Message>(`/threads/${threadId}/messages`);
+  return messages.reverse().map((message) => ({ type: 'message.new', message }));
 }
 
 /** Returns the current state of a topic as the events that would have announced it. */
 async function fetchEvents({ type, id }: PushTopic): Promise<PushMessage[]> {
   if (type === 'thread') return fetchThreadEvents(id);
-  const { data: order } = await apiClient.get<Order>(`/orders/${id}`);
+  const order = await getJson<Order>(`/orders/${id}`);
   return [
     { type: 'order.status', orderId: id, status: order.status, payStatus: order.payStatus },
     ...(order.threadId ? await fetchThreadEvents(order.threadId) : []),

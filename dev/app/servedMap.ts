@@ -1,4 +1,4 @@
-import { apiClient } from '@jekpas/client/src/api/client';
+import { getItems } from '@jekpas/client/src/api/client';
 import { measureDistanceMeters, type Coordinates, type ServiceArea } from '@jekpas/contracts';
 
 import { LANDMARKS } from '../sample-town/landmarks';
@@ -17,8 +17,8 @@ let servedMap: ServedMap | undefined;
 /** Finds out which map the dev server has imported. Needs a signed-in customer. */
 export async function fetchServedMap(): Promise<ServedMap> {
   if (servedMap) return servedMap;
-  const { data } = await apiClient.get<{ items: ServiceArea[] }>('/service-areas');
-  const center = data.items[0]?.center ?? SAMPLE_HOME;
+  const areas = await getItems<ServiceArea>('/service-areas');
+  const center = areas[0]?.center ?? SAMPLE_HOME;
   const isSampleTown = measureDistanceMeters(center, SAMPLE_HOME) < SAMPLE_TOWN_RADIUS_METERS;
   servedMap = { isSampleTown, defaultPosition: isSampleTown ? SAMPLE_HOME : center };
   return servedMap;

@@ -2,16 +2,13 @@ import type {
   FrequentTrip,
   Order,
   OrderInput,
-  Page,
   Rating,
   ServiceGroup,
   ShareLink,
 } from '@jekpas/contracts';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -19,6 +16,7 @@ import {
 
 import { invalidateChildren } from './children';
 import { getItems, getJson, sendJson } from './client';
+import { flattenPages, usePagedList, type PagedList } from './pagedList';
 import { PERSISTED_QUERY, queryClient, refetchQueries } from './queryClient';
 
 const LISTS_KEY = ['orderLists'];
@@ -26,22 +24,16 @@ const ACTIVE_ORDERS_KEY = [...LISTS_KEY, 'active'];
 const HISTORY_KEY = [...LISTS_KEY, 'history'];
 const FREQUENT_TRIPS_KEY = [...LISTS_KEY, 'frequentTrips'];
 
-type OrderHistory = InfiniteData<Page<Order>>;
-
 function getOrderKey(orderId: string): string[] {
   return ['order', orderId];
-}
-
-function flattenHistory(history: OrderHistory): Order[] {
-  return history.pages.flatMap((page) => page.items);
 }
 
 /** Lets an order open at once, and offline, from any list that has it. */
 function findListedOrder(orderId: string): Order | undefined {
   const activeOrders = queryClient.getQueryData<Order[]>(ACTIVE_ORDERS_KEY) ?? [];
   const pastOrders = queryClient
-    .getQueriesData<OrderHistory>({ queryKey: HISTORY_KEY })
-    .flatMap(([, history]) => (history ? flattenHistory(history) : []));
+    .getQueriesData<PagedList<Order>>({ queryKey: HISTORY_KEY })
+    .flatMap(([, history]) => (history ? flattenPages(history) : []));
   return [...activeOrders, ...pastOrders].find((order) => order.id === orderId);
 }
 
@@ -78,15 +70,7 @@ export function useActiveOrders(): UseQueryResult<Order[]> {
 }
 
 export function useOrderHistory(service?: ServiceGroup): UseInfiniteQueryResult<Order[]> {
-  return useInfiniteQuery({
-    ...PERSISTED_QUERY,
-    queryKey: [...HISTORY_KEY, { service }],
-    queryFn: ({ pageParam, signal }) =>
-      getJson<Page<Order>>('/orders', { params: { service, cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenHistory,
-  });
+  return usePagedList([...HISTORY_KEY, { service }], '/orders', { service });
 }
 
 export function useFrequentTrips(): UseQueryResult<FrequentTrip[]> {

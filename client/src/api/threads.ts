@@ -1,9 +1,7 @@
-import type { Message, Page, Thread } from '@jekpas/contracts';
+import type { Message, Thread } from '@jekpas/contracts';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -12,18 +10,13 @@ import {
 import { invalidateChildren } from './children';
 import { getJson, sendJson } from './client';
 import { invalidateOrder } from './orders';
+import { flattenPages, usePagedList, type PagedList } from './pagedList';
 import { PERSISTED_QUERY, queryClient, refetchQueries } from './queryClient';
 
 const THREADS_KEY = ['thread'];
 
-type MessagePages = InfiniteData<Page<Message>>;
-
 function getMessagesKey(threadId: string): string[] {
   return [...THREADS_KEY, threadId, 'messages'];
-}
-
-function flattenMessages({ pages }: MessagePages): Message[] {
-  return pages.flatMap((page) => page.items);
 }
 
 /** Refetches the threads on screen and their messages. */
@@ -36,8 +29,8 @@ export function cacheMessage(message: Message): void {
   // The response to a request in progress may lack the message, and would overwrite it.
   if (queryClient.isFetching({ queryKey })) refetchQueries(queryKey);
 
-  queryClient.setQueryData<MessagePages>(queryKey, (data) => {
-    if (!data || flattenMessages(data).some(({ id }) => id === message.id)) return data;
+  queryClient.setQueryData<PagedList<Message>>(queryKey, (data) => {
+    if (!data || flattenPages(data).some(({ id }) => id === message.id)) return data;
     const pages = data.pages.map((page, index) =>
       index === 0 ? { ...page, items: [message, ...page.items] } : page,
     );
@@ -55,18 +48,7 @@ export function useThread(threadId: string): UseQueryResult<Thread> {
 
 /** Newest first. */
 export function useMessages(threadId: string): UseInfiniteQueryResult<Message[]> {
-  return useInfiniteQuery({
-    ...PERSISTED_QUERY,
-    queryKey: getMessagesKey(threadId),
-    queryFn: ({ pageParam, signal }) =>
-      getJson<Page<Message>>(`/threads/${threadId}/messages`, {
-        params: { cursor: pageParam },
-        signal,
-      }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenMessages,
-  });
+  return usePagedList(getMessagesKey(threadId), `/threads/${threadId}/messages`);
 }
 
 export function useMarkThreadRead({

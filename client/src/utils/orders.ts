@@ -19,6 +19,11 @@ export function isOrderActive({ status }: Order): boolean {
   return ACTIVE_STATUSES.includes(status);
 }
 
+/** True if the order ended without a trip. */
+export function isOrderUnfulfilled({ status }: Order): boolean {
+  return status === 'cancelled' || status === 'no_partner';
+}
+
 export function isPartnerEnRoute({ status }: Order): boolean {
   return status === 'accepted' || status === 'picked_up';
 }
@@ -30,13 +35,19 @@ export function getDisplayStatus({
   return status === 'completed' && service === 'delivery' ? 'delivered' : status;
 }
 
-export function getPaymentState({ status, payStatus }: Order): PaymentState {
+export function getPaymentState(order: Order): PaymentState {
+  const { status, payStatus } = order;
   if (payStatus === 'refunded') return 'refunded';
-  if (status === 'cancelled' || status === 'no_partner') {
+  if (isOrderUnfulfilled(order)) {
     return payStatus === 'paid' ? 'refundPending' : 'notCharged';
   }
   if (payStatus === 'cash_due') return status === 'completed' ? 'cash' : 'cashDue';
   return payStatus === 'paid' ? 'paid' : 'pending';
+}
+
+export function getRefundState(order: Order): 'refundPending' | 'refunded' | null {
+  const paymentState = getPaymentState(order);
+  return paymentState === 'refundPending' || paymentState === 'refunded' ? paymentState : null;
 }
 
 /** True if the order ended because its QR expired or the payment failed. */

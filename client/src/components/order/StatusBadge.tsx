@@ -2,7 +2,7 @@ import type { Order } from '@jekpas/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDisplayStatus, getPaymentState, type DisplayStatus } from '../../utils/orders';
+import { getDisplayStatus, getRefundState, type DisplayStatus } from '../../utils/orders';
 import { Badge, type BadgeAppearance } from '../Badge';
 
 const APPEARANCES: Record<DisplayStatus, BadgeAppearance> = {
@@ -20,8 +20,7 @@ const APPEARANCES: Record<DisplayStatus, BadgeAppearance> = {
 export function StatusBadge({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const status = getDisplayStatus(order);
-  const paymentState = getPaymentState(order);
-  const hasRefund = paymentState === 'refunded' || paymentState === 'refundPending';
-  const refundSuffix = hasRefund ? ` · ${t(`order.paymentStates.${paymentState}`)}` : '';
+  const refundState = getRefundState(order);
+  const refundSuffix = refundState ? ` · ${t(`order.paymentStates.${refundState}`)}` : '';
   return <Badge label={t(`order.statuses.${status}`) + refundSuffix} {...APPEARANCES[status]} />;
 }

@@ -11,10 +11,11 @@ import { MapPage } from '../../components/layouts/MapPage';
 import { OrderLoader } from '../../components/order/OrderLoader';
 import { SosButton } from '../../components/sos/SosButton';
 import type { RootNavigation, ScreenProps } from '../../navigation/routes';
-import { createRepeatTrip, isOrderActive } from '../../utils/orders';
+import { createRepeatTrip, isOrderActive, isOrderUnfulfilled } from '../../utils/orders';
 import { ConnectionNotice } from './ConnectionNotice';
 import { FareSummaryRow } from './FareSummaryRow';
-import { PartnerCard, ShareButton } from './PartnerCard';
+import { PartnerCard } from './PartnerCard';
+import { ShareButton } from './ShareButton';
 import { TripShapes } from './TripShapes';
 import { TripSheet, type TripSheetName } from './TripSheet';
 import { TripStatus } from './TripStatus';
@@ -59,7 +60,7 @@ function TripView({ order }: { order: Order }): ReactElement {
         </View>
       );
     }
-    if (order.status === 'cancelled' || order.status === 'no_partner') {
+    if (isOrderUnfulfilled(order)) {
       const label = order.status === 'no_partner' ? t('common.tryAgain') : t('order.bookAgain');
       const trip = { ...createRepeatTrip(order), item: order.item ?? undefined };
       return (

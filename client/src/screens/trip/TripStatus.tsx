@@ -8,7 +8,7 @@ import { Illustration } from '../../components/illustrations/Illustration';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetPlaceName } from '../../hooks/useGetPlaceName';
-import { getPaymentState, hasPaymentLapsed, isPartnerEnRoute } from '../../utils/orders';
+import { getRefundState, hasPaymentLapsed, isPartnerEnRoute } from '../../utils/orders';
 import { ArrivalEstimate, TripProgress } from './ArrivalEstimate';
 import { SearchPulse } from './SearchPulse';
 
@@ -71,11 +71,9 @@ function EnRouteStatus({ order }: { order: Order }): ReactElement {
 function EndedStatus({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { formatRupiah } = useFormatters();
-  const paymentState = getPaymentState(order);
   const cancelReason = hasPaymentLapsed(order) ? 'paymentLapsed' : 'cancelled';
   const reason = order.status === 'no_partner' ? 'noPartner' : cancelReason;
-  const refundState =
-    paymentState === 'refunded' || paymentState === 'refundPending' ? paymentState : 'notCharged';
+  const refundState = getRefundState(order) ?? 'notCharged';
 
   return (
     <IllustratedStatus
