@@ -3,6 +3,7 @@ import { PARTNER_SEARCH_TIMEOUT_MS, PAYMENT_TIMEOUT_MS } from '@jekpas/contracts
 import { LANDMARKS } from '../../dev/sample-town/landmarks';
 import { createOperator } from '../support/callers';
 import { createOrder, createPaidOrder, getActiveOrder } from '../support/orders';
+import { TO_MARKET } from '../support/sampleTownTrips';
 import {
   acceptOrder,
   completeOrder,
@@ -13,7 +14,6 @@ import {
 import { expect, test } from './fixtures';
 
 const { home, market, mosque, school, cashlessPlace } = LANDMARKS;
-const TO_MARKET = { pickup: home, dropoff: market };
 
 test('1. a new customer signs in and sees the services and no frequent trips', async ({
   app,

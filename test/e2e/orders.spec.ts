@@ -1,5 +1,6 @@
 import { LANDMARKS } from '../../dev/sample-town/landmarks';
 import { createOrder, getActiveOrder, getOrder } from '../support/orders';
+import { TO_MARKET } from '../support/sampleTownTrips';
 import {
   acceptOrder,
   finishTrip,
@@ -10,7 +11,6 @@ import {
 import { expect, test } from './fixtures';
 
 const { home, market } = LANDMARKS;
-const TO_MARKET = { pickup: home, dropoff: market };
 
 test('a QRIS ride runs from Book to its rating', async ({
   app,

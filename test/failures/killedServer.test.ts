@@ -8,9 +8,10 @@ import {
   getOrderStatuses,
   getStatusHistory,
 } from '../support/orders';
+import { TO_MARKET } from '../support/sampleTownTrips';
 import { openOrderSocket } from '../support/sockets';
 import { acceptOrder, finishTrip } from '../support/trips';
-import { POLL_OPTIONS, startDeployment, TO_MARKET } from './setUpDeployment';
+import { POLL_OPTIONS, startDeployment } from './setUpDeployment';
 
 it('finds a payment that was made while the server was down', async () => {
   const { server, customer, acquirer } = await startDeployment();

@@ -2,10 +2,11 @@ import { describe, expect, it, vi } from 'vitest';
 
 import { createHttpClient } from '../support/callers';
 import { createOrder } from '../support/orders';
+import { TO_MARKET } from '../support/sampleTownTrips';
 import { openOrderSocket } from '../support/sockets';
 import { buildSosInput } from '../support/sos';
 import { acceptOrder } from '../support/trips';
-import { POLL_OPTIONS, startDeployment, TO_MARKET } from './setUpDeployment';
+import { POLL_OPTIONS, startDeployment } from './setUpDeployment';
 
 const PHONE = '+6281234567890';
 const FAULTS = [

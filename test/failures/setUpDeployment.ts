@@ -1,11 +1,9 @@
 import { afterAll, onTestFinished } from 'vitest';
 
-import { LANDMARKS } from '../../dev/sample-town/landmarks';
 import { createCustomer, createPartner, type Caller, type Customer } from '../support/callers';
 import { importSampleTown } from '../support/importedMap';
 import { createDeployment, type Deployment, type ServerProcess } from '../support/serverProcess';
 
-export const TO_MARKET = { pickup: LANDMARKS.home, dropoff: LANDMARKS.market };
 /** For `expect.poll`. These servers run their jobs in real time. */
 export const POLL_OPTIONS = { timeout: 40_000, interval: 250 };
 

@@ -1,0 +1,3 @@
+import { LANDMARKS } from '../../dev/sample-town/landmarks';
+
+export const TO_MARKET = { pickup: LANDMARKS.home, dropoff: LANDMARKS.market };
